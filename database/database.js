@@ -1,0 +1,55 @@
+import { migrateSchema } from './migrate';
+
+/**
+ * @typedef {object} Connection The subset of expo-sqlite's SQLiteDatabase that the app uses.
+ * @property {(sql: string) => Promise<void>} execAsync
+ * @property {(sql: string, params?: unknown[]) => Promise<{changes: number}>} runAsync
+ * @property {(sql: string, params?: unknown[]) => Promise<object|null>} getFirstAsync
+ * @property {(sql: string, params?: unknown[]) => Promise<object[]>} getAllAsync
+ * @property {(task: () => Promise<void>) => Promise<void>} withTransactionAsync
+ *
+ * @typedef {(connection: Connection) => Promise<any>} Job Must not await another job: that deadlocks the queue.
+ *
+ * @typedef {object} Database
+ * @property {(job: Job) => Promise<any>} read Runs `job` outside a transaction.
+ * @property {(job: Job) => Promise<any>} write Runs `job` in one transaction.
+ * @property {(listener: () => void) => () => void} subscribe Calls `listener` after each commit.
+ */
+
+/**
+ * Configures and migrates `connection`, and serializes all access to it. Overlapping transactions on one
+ * expo-sqlite connection roll each other back, and a read during a transaction would see uncommitted rows.
+ * @param {Connection} connection
+ * @returns {Promise<Database>}
+ */
+export const openDatabase = async (connection) => {
+    const listeners = new Set();
+    let queueTail = Promise.resolve();
+
+    const enqueueJob = (job) => {
+        const result = queueTail.then(() => job(connection));
+        // The caller receives the rejection through `result`; the queue continues.
+        queueTail = result.catch(() => {});
+        return result;
+    };
+
+    const enqueueTransaction = async (job) => {
+        let result;
+        await enqueueJob(() =>
+            connection.withTransactionAsync(async () => {
+                result = await job(connection);
+            }),
+        );
+        listeners.forEach((listener) => listener());
+        return result;
+    };
+
+    const subscribe = (listener) => {
+        listeners.add(listener);
+        return () => listeners.delete(listener);
+    };
+
+    await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+    await enqueueTransaction(migrateSchema);
+    return { read: enqueueJob, write: enqueueTransaction, subscribe };
+};
