@@ -1,0 +1,2 @@
+/** @type {import('../services/services').Clock} */
+export const clock = { now: () => new Date() };
