@@ -1,0 +1,39 @@
+import { SECONDS_PER_REP } from '../constants/domain';
+import { LIMITS } from '../constants/limits';
+import { formatNumber } from '../utils/text';
+import { convertFromKg, convertToKg } from '../utils/units';
+
+/** @typedef {{value: number, error?: undefined} | {value?: undefined, error: string}} ParsedInput */
+
+// Digits, optionally in groups of three: 6000, 6,000, 6.000, 6 000.
+const WHOLE_NUMBER = /^(\d+|\d{1,3}([.,'’\s]\d{3})+)$/;
+// Three digits after the separator are refused, because 1,250 could be either 1.25 or 1250.
+const DECIMAL_NUMBER = /^(\d+([.,]\d{0,2})?|[.,]\d{1,2})$/;
+
+/** @returns {ParsedInput} */
+export const parseWholeNumber = (text, { min, max }) => {
+    const trimmed = text.trim();
+    const value = Number(trimmed.replace(/\D/g, ''));
+    if (WHOLE_NUMBER.test(trimmed) && value >= min && value <= max) return { value };
+    return { error: `Enter a whole number from ${formatNumber(min)} to ${formatNumber(max)}.` };
+};
+
+/** @returns {ParsedInput} The value is in kg. */
+export const parseLoad = (text, units) => {
+    const trimmed = text.trim();
+    const value = convertToKg(Number(trimmed.replace(',', '.')), units);
+    if (DECIMAL_NUMBER.test(trimmed) && value <= LIMITS.loadKg.max) return { value };
+    const maxLoad = Math.floor(convertFromKg(LIMITS.loadKg.max, units));
+    return { error: `Enter a weight from ${LIMITS.loadKg.min} to ${maxLoad} ${units}, such as 7.5.` };
+};
+
+/**
+ * Parses a set's reps or seconds.
+ * @returns {{value?: {reps: number, seconds: number|null}, error?: string}}
+ */
+export const parseSetAmount = (text, measure) => {
+    const { value, error } = parseWholeNumber(text, measure === 'seconds' ? LIMITS.setSeconds : LIMITS.reps);
+    if (error) return { error };
+    if (measure === 'reps') return { value: { reps: value, seconds: null } };
+    return { value: { reps: Math.min(LIMITS.reps.max, Math.floor(value / SECONDS_PER_REP)), seconds: value } };
+};
