@@ -1,0 +1,45 @@
+import { getWeekStart } from '../../utils/dates';
+import { IMPORTED_ID_PREFIX } from '../constants';
+
+const IMPORTED_EXERCISE_DEFAULTS = { block: 'lift', loadType: 'kg', measure: 'reps' };
+
+const completeSession = (session, profile) => ({
+    ...session,
+    weekStart: getWeekStart(session.date),
+    track: session.track ?? profile.track,
+});
+
+const completeSessionExercise = (record, { catalogue, liftStatesById, activeSessionId }) => {
+    const { exerciseId, targetReps } = record;
+    const exercise = catalogue.exercisesById.get(exerciseId);
+    const defaults = exercise ?? IMPORTED_EXERCISE_DEFAULTS;
+    const block = record.block ?? defaults.block;
+    const storedState = block === 'lift' ? (liftStatesById.get(exerciseId) ?? null) : null;
+    // An explicit null means that the lift had no state before the session.
+    const stateBefore = record.stateBefore === undefined ? storedState : record.stateBefore;
+    const followsState = stateBefore !== null && record.sessionId === activeSessionId;
+
+    return {
+        ...record,
+        reps: record.reps ?? (followsState ? Math.min(stateBefore.reps, targetReps) : targetReps),
+        block,
+        loadType: record.loadType ?? defaults.loadType,
+        measure: record.measure ?? defaults.measure,
+        stateBefore,
+        importedName: record.importedName ?? (exercise ? null : exerciseId.slice(IMPORTED_ID_PREFIX.length)),
+    };
+};
+
+/** Fills the absent fields whose default depends on the catalogue or on another record. */
+export const applyDefaults = (records, catalogue) => {
+    const context = {
+        catalogue,
+        liftStatesById: new Map(records.liftStates.map((state) => [state.exerciseId, state])),
+        activeSessionId: records.sessions.find(({ status }) => status === 'active')?.id,
+    };
+    return {
+        ...records,
+        sessions: records.sessions.map((session) => completeSession(session, records.profile)),
+        sessionExercises: records.sessionExercises.map((record) => completeSessionExercise(record, context)),
+    };
+};
