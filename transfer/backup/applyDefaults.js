@@ -1,3 +1,4 @@
+import { indexBy } from '../../utils/arrays';
 import { getWeekStart } from '../../utils/dates';
 import { IMPORTED_ID_PREFIX } from '../constants';
 
@@ -34,7 +35,7 @@ const completeSessionExercise = (record, { catalogue, liftStatesById, activeSess
 export const applyDefaults = (records, catalogue) => {
     const context = {
         catalogue,
-        liftStatesById: new Map(records.liftStates.map((state) => [state.exerciseId, state])),
+        liftStatesById: indexBy(records.liftStates, 'exerciseId'),
         activeSessionId: records.sessions.find(({ status }) => status === 'active')?.id,
     };
     return {

@@ -18,7 +18,8 @@ import {
     UNITS,
 } from '../../constants/domain';
 import { LIMITS, MAX_BAND_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../constants/limits';
-import { DEFAULT_TARGET_REPS, MAX_SETS_PER_EXERCISE } from '../constants';
+import { BASE_REPS } from '../../training/loads/liftState';
+import { MAX_SETS_PER_EXERCISE } from '../constants';
 import {
     allowNull,
     booleanSchema,
@@ -111,8 +112,8 @@ const liftStateSchema = createRecordSchema({
     exerciseId: keySchema,
     workingLoad: allowNull(loadSchema),
     lastProgressAt: allowNull(timestampSchema),
-    reps: v.optional(repsSchema, DEFAULT_TARGET_REPS),
-    targetReps: v.optional(repsSchema, DEFAULT_TARGET_REPS),
+    reps: v.optional(repsSchema, BASE_REPS),
+    targetReps: v.optional(repsSchema, BASE_REPS),
     hardCount: v.optional(countSchema, 0),
     lastDoneOn: allowNull(dateSchema),
     reason: allowNull(textSchema),
