@@ -11,7 +11,7 @@ export const DUMBBELL_LESSON = defineLesson({
         'The number on a dumbbell is its weight. Take the handle in the middle, wrap your fingers round it and close your thumb from the other side. Grip as you would for a firm handshake, and keep your wrist straight, in line with your forearm.',
         'To pick it up, start with it on a bench or sturdy chair where it cannot roll. Stand close, push your hips back and bend your knees, keeping your back straight. Take hold, breathe out and stand up with the weight near your body.',
         'Putting it down is the same movement in reverse. Let go only once it is resting. Wear closed shoes, and if a dumbbell ever slips, step away and let it fall.',
-        'Today is for getting the feel of things. If a weight seems too much, choose a lighter one and log what you used.',
+        'A rep is one complete movement. A set is a run of reps, or one timed hold or walk, followed by a rest. If a weight seems too much, choose a lighter one and log what you used.',
     ],
 });
 
@@ -23,7 +23,7 @@ export const BAND_LESSON = defineLesson({
         'These exercises use a long band, flat or with handles. Before each session, run it through your fingers and look for nicks or thin patches, and replace it if you find any. Take off sharp rings. Many bands contain latex, so check the label if you are allergic.',
         'Lay an end flat across each palm and close your fingers and thumb over it, wrists straight. To pick up the tension, stand on the middle in trainers, bend your hips and knees, shorten the band until it is taut, then stand tall.',
         'To put it down, bend again until it is slack, and only then let go or step off. Never stretch a band towards your face. For rows you will need a door anchor, a small strap that shuts in the door: use a locked door that opens away from you, and tug before you pull.',
-        'Today is for getting the feel of things. Colours differ between makers, so if a band seems too strong, choose a lighter one and log what you used.',
+        'A rep is one complete movement. A set is a run of reps, or one timed hold or walk, followed by a rest. Colours differ between makers, so if a band seems too strong, choose a lighter one and log what you used.',
     ],
 });
 
@@ -34,7 +34,7 @@ export const BAG_LESSON = defineLesson({
         'Your first weights are already in the kitchen. Put a few tins or bottles of water in two strong bags, the same in each. A litre of water weighs 1 kg, a little over 2 lb, and two litres a bag is plenty to begin with.',
         'Settle the handles deep in your hand, close your fingers and thumb round them and keep your wrist straight. If the handles dig in, wrap a tea towel round them.',
         'To pick a bag up, start with it on a sturdy chair. Stand close, push your hips back and bend your knees, keeping your back straight. Breathe out and stand up with it near your body. Put it down the same way, and let go only once it is resting.',
-        'Today is for getting the feel of things. When the bags start to feel light, add another tin.',
+        'A rep is one complete movement. A set is a run of reps, or one timed hold or walk, followed by a rest. When the bags start to feel light, add another tin.',
     ],
 });
 
@@ -64,7 +64,7 @@ export const BREATHING_LESSON = defineLesson({
     paragraphs: [
         'It is natural to hold your breath when something is heavy, but it raises your blood pressure and pushes down on your pelvic floor. So breathe out on the hard part, as you stand, press or pull, and breathe in on the way back.',
         'Bracing means firming your middle so your back stays steady. Put your hands on your waist and give a small cough: those are the muscles. Firm them gently, lightly enough that you can still talk. As you breathe out, lift your pelvic floor as if holding in wind, and let it go between reps.',
-        'If you notice leaking, heaviness or a bulge, ease off the weight and the impact work. These are common, and a pelvic health physiotherapist can help.',
+        'If you notice bladder leaks, pelvic heaviness or a vaginal bulge, ease off the weight and the impact work. These are common, and a pelvic health physiotherapist can help.',
     ],
 });
 

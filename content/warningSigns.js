@@ -42,7 +42,7 @@ export const WARNING_SIGNS = [
         signs: [
             'Joint pain that is sharp or getting worse',
             'Tingling or numbness',
-            'Pelvic heaviness, a bulge or leaking',
+            'Pelvic heaviness, a vaginal bulge or bladder leaks',
             'A brief head rush when you stand up',
         ],
         note: 'See a clinician if it comes back or does not settle. Pelvic symptoms are common, and a pelvic health physiotherapist can help. Tired muscles, and mild discomfort that settles by the next day, are a normal part of training.',

@@ -107,7 +107,7 @@ export const WARM_UP_EXERCISES = [
         pattern: 'core',
         level: 1,
         jointStress: [],
-        altIds: ['tandem-stand', 'heel-to-toe-walk'],
+        altIds: ['heel-to-toe-walk', 'tandem-stand'],
         easierId: 'tandem-stand',
         harderId: 'heel-to-toe-walk',
         measure: 'seconds',

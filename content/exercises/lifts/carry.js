@@ -35,7 +35,7 @@ export const CARRY_EXERCISES = [
             'When the time is up, set it back on the table.',
         ],
         breathing: 'Breathe steadily into the sides of your ribs.',
-        mistake: 'Leaning back to rest the bag on your tummy. Keep your shoulders over your hips.',
+        mistake: 'Leaning back under the load. Keep your shoulders over your hips.',
         muscles: { primary: ['abs', 'upper-back'], secondary: ['biceps', 'lower-back', 'gluteal'] },
     },
     {
@@ -85,7 +85,7 @@ export const CARRY_EXERCISES = [
         easierId: 'bag-carry',
         isPerSide: true,
         steps: [
-            'Pack one strong bag with tins or bottles of water, about as heavy as a full bag of shopping.',
+            'Pack one strong bag with tins or bottles of water, no heavier than shopping that you would carry in one hand.',
             'Lift it from a sturdy chair with one hand, bending at your hips and knees.',
             'Walk tall with the bag by your side and your shoulders level. Turn with small steps.',
             'When the time is up, set it back on the chair and change hands.',

@@ -111,7 +111,7 @@ export const CORE_EXERCISES = [
         harderId: 'forearm-plank',
         measure: 'seconds',
         steps: [
-            'Rest your forearms on a dry kitchen counter, elbows shoulder-width apart.',
+            'Rest your forearms on a dry kitchen counter or other fixed surface, elbows shoulder-width apart.',
             'Walk your feet back until your body is one straight, sloping line. Your heels can lift.',
             'Firm your tummy, squeeze your buttocks and hold.',
             'When the time is up, walk your feet in before you stand.',

@@ -112,7 +112,7 @@ export const LOADED_HINGE_EXERCISES = [
         jointStress: ['wrist', 'lowerBack'],
         altIds: ['dumbbell-deadlift', 'band-glute-bridge', 'single-leg-hinge', 'wall-tap-hinge', 'glute-bridge'],
         easierId: 'wall-tap-hinge',
-        harderId: 'single-leg-hinge',
+        harderId: 'single-leg-bridge',
         ...defineBandLoad([2, 3, 4]),
         steps: [
             'In trainers, stand on the middle of a long band with your feet hip-width apart and an end in each hand.',
@@ -171,7 +171,7 @@ export const LOADED_HINGE_EXERCISES = [
         loadRange: { kg: { min: 5, max: 40 }, lb: { min: 10, max: 90 } },
         steps: [
             'Clip the rope handle to a cable machine, with the pulley at its lowest. Staff can show you how.',
-            'Face away from the machine and hold the rope between your legs with both hands.',
+            'Face away from the machine. Bend your hips and knees, back straight, and take the rope between your legs in both hands.',
             'Walk two steps forward. Set your feet a little wider than your hips, knees slightly bent.',
             'Push your hips back with your back straight, letting the rope draw your hands between your thighs.',
             'Squeeze your buttocks to stand tall.',

@@ -84,7 +84,7 @@ export const LOADED_PULL_EXERCISES = [
         harderId: 'band-pull-apart',
         ...defineBandLoad([2, 3, 4]),
         steps: [
-            'Fix the middle of a long band at waist height with a door anchor, on a locked door that opens away from you. Tug to test it.',
+            'Fix the middle of a long band at waist height with a door anchor, on a locked door that opens away from you. Tug to test it. No anchor? Swap to the bag row.',
             'Face the door with an end in each hand. Step back until your arms are straight and the band is taut.',
             'Stand tall with one foot a little ahead and your knees slightly bent.',
             'Draw your elbows back to your sides and squeeze your shoulder blades together.',
@@ -154,7 +154,7 @@ export const LOADED_PULL_EXERCISES = [
         ...defineGymLoad('machine', { kg: [10, 20, 25], lb: [20, 40, 50] }),
         loadRange: { kg: { min: 5, max: 90 }, lb: { min: 10, max: 200 } },
         steps: [
-            'Push the pin in at your weight. Sit on the bench of the cable row with your feet on the plates.',
+            'Put the pin in the stack at today’s weight. Sit on the bench of the cable row with your feet on the plates.',
             'Bend your knees enough to reach the narrow handle with a straight back, then slide back and sit tall.',
             'Pull the handle to your lower ribs, elbows close to your sides.',
             'Let your arms straighten slowly, staying upright.',
@@ -176,8 +176,8 @@ export const LOADED_PULL_EXERCISES = [
         ...defineGymLoad('machine', { kg: [15, 20, 25], lb: [30, 40, 50] }),
         loadRange: { kg: { min: 5, max: 90 }, lb: { min: 10, max: 200 } },
         steps: [
-            'Push the pin in at your weight, and set the thigh pad so it holds your legs snugly.',
-            'Take the bar a little wider than your shoulders, palms facing away, and sit down.',
+            'Put the pin in the stack at today’s weight, and set the thigh pad so it holds your legs snugly.',
+            'Hold the bar with your hands a little wider than your shoulders, palms facing away, and sit down.',
             'Lean back slightly from your hips and lift your chest.',
             'Pull the bar down in front of you to your collarbones, never to the back of your neck.',
             'Let it rise slowly until your arms are straight. After the last rep, stand up to return it.',

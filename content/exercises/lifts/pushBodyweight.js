@@ -82,7 +82,7 @@ export const BODYWEIGHT_PUSH_EXERCISES = [
         easierId: 'wall-push-up',
         harderId: 'knee-push-up',
         steps: [
-            'Put your hands on the edge of a dry kitchen counter, a little wider than your shoulders.',
+            'Put your hands on the edge of a dry kitchen counter or other fixed surface, a little wider than your shoulders.',
             'Walk your feet back until your body is one straight, sloping line. Your heels can lift.',
             'Bend your elbows and lower your chest towards the edge.',
             'Push back until your arms are straight.',

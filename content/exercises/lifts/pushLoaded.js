@@ -51,7 +51,7 @@ export const LOADED_PUSH_EXERCISES = [
             'Bring them close to your chest and lie back, with your head on the bench and your feet flat on the floor.',
             'Press the dumbbells up over your chest, wrists straight.',
             'Lower slowly until your elbows are level with the bench or just below, angled towards your hips.',
-            'Afterwards, bring the dumbbells down to your thighs before you get up.',
+            'Afterwards, rest the dumbbells on your thighs and rock up to sitting with your back straight.',
         ],
         breathing: 'Breathe out as you press, and in as you lower.',
         mistake: 'Letting the dumbbells drift wide. Keep each one directly above its elbow.',
@@ -149,7 +149,7 @@ export const LOADED_PUSH_EXERCISES = [
         ...defineGymLoad('machine', { kg: [5, 15, 20], lb: [10, 30, 40] }),
         loadRange: { kg: { min: 5, max: 90 }, lb: { min: 10, max: 200 } },
         steps: [
-            'Push the pin in at your weight, and set the seat so the handles are level with the middle of your chest.',
+            'Put the pin in the stack at today’s weight, and set the seat so the handles are level with the middle of your chest.',
             'Sit with your back on the pad and your feet flat.',
             'Hold the upright handles lightly, palms facing each other and wrists straight.',
             'Press forward until your arms are almost straight.',
@@ -178,7 +178,7 @@ export const LOADED_PUSH_EXERCISES = [
         ...defineGymLoad('machine', { kg: [5, 5, 10], lb: [10, 10, 20] }),
         loadRange: { kg: { min: 5, max: 60 }, lb: { min: 10, max: 130 } },
         steps: [
-            'Push the pin in at your weight, and set the seat so the handles are level with your shoulders.',
+            'Put the pin in the stack at today’s weight, and set the seat so the handles are level with your shoulders.',
             'Sit with your back on the pad and your feet flat.',
             'Hold the handles lightly, palms facing each other and wrists straight.',
             'Press up until your arms are almost straight, or as high as is comfortable.',
@@ -199,7 +199,7 @@ export const LOADED_PUSH_EXERCISES = [
         ...defineGymLoad('barbell', { kg: [10, 10, 15], lb: [25, 25, 35] }),
         loadRange: { kg: { min: 10, max: 100 }, lb: { min: 25, max: 225 } },
         steps: [
-            'Use a flat bench in a rack, with the safety bars just below the top of your chest or someone ready to take the bar.',
+            'Use a flat bench in a rack, with safety bars set to keep the bar off your neck and ribs, or someone ready to take it.',
             'The weight shown includes the bar. A full-size one is 20 kg (45 lb), so ask for a lighter bar if you need less.',
             'Lie with your eyes under the bar and your feet flat. Grip a little wider than your shoulders, thumbs wrapped round.',
             'Lift the bar off its hooks and bring it over your shoulders.',

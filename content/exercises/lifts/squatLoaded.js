@@ -136,7 +136,8 @@ export const LOADED_SQUAT_EXERCISES = [
         ...defineGymLoad('machine', { kg: [20, 35, 50], lb: [40, 70, 110] }),
         loadRange: { kg: { min: 10, max: 200 }, lb: { min: 20, max: 440 } },
         steps: [
-            'Set the seat of the seated leg press well back, so your knees start only halfway to a right angle.',
+            'On the seated leg press, put the pin in the stack at today’s weight. Staff can show you how.',
+            'Set the seat well back, so your knees start bent only halfway to a right angle.',
             'Sit with your back on the pad and your feet hip-width apart, high on the plate.',
             'Press through your heels until your legs are almost straight.',
             'Return slowly to the same shallow bend.',
@@ -164,7 +165,7 @@ export const LOADED_SQUAT_EXERCISES = [
         ...defineGymLoad('machine', { kg: [20, 35, 50], lb: [40, 70, 110] }),
         loadRange: { kg: { min: 10, max: 200 }, lb: { min: 20, max: 440 } },
         steps: [
-            'Find the seated leg press with a weight stack, and push the pin in at your weight. Staff can show you how.',
+            'On the seated leg press, put the pin in the stack at today’s weight. Staff can show you how.',
             'Set the seat so your knees are at about a right angle, with your feet hip-width apart on the plate.',
             'Rest your back on the pad and your hands on the side handles.',
             'Press through your whole foot until your legs are almost straight. Do not lock your knees.',
@@ -187,9 +188,9 @@ export const LOADED_SQUAT_EXERCISES = [
         steps: [
             'Set the bar in a rack just below shoulder height, and the safety bars just below its lowest point in your squat. Ask staff to check the first time.',
             'The weight shown includes the bar: a full-size one is 20 kg (45 lb). Clip any plates on.',
-            'Grip the bar wider than your shoulders and rest it on the muscle of your upper back, never your neck.',
+            'Hold the bar with your hands wider than your shoulders and rest it on the muscle of your upper back, never your neck.',
             'Stand up with it, step back and set your feet shoulder-width apart.',
-            'Squat as low as you can with your heels down and your back straight, then stand tall.',
+            'Squat as low as you comfortably can with your heels down and your back straight, then stand tall.',
             'After the last rep, walk forward until the bar meets the rack, then lower it onto the hooks.',
         ],
         breathing: 'Breathe in and firm your tummy at the top. Breathe out as you stand.',
