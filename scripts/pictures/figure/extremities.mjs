@@ -1,14 +1,6 @@
 import { addVectors, clampNumber, getHeading, rotateVector, subtractVectors } from '../drawing/geometry.mjs';
 import { PALETTE, shadeColor } from '../drawing/palette.mjs';
-import {
-    clipGroup,
-    createClosedPath,
-    createCorner,
-    createCurvePath,
-    fillPath,
-    strokePath,
-    transformGroup,
-} from '../drawing/svg.mjs';
+import { clipGroup, createClosedPath, createCorner, createCurvePath, fillPath, strokePath, transformGroup } from '../drawing/svg.mjs';
 import { getSurfaceDistance } from '../rig/contacts.mjs';
 import { FOOT, getAnkleOffset } from '../rig/skeleton.mjs';
 

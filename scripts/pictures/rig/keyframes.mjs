@@ -1,12 +1,4 @@
-import {
-    addVectors,
-    convertToDegrees,
-    getHeading,
-    interpolateNumber,
-    mirrorPoint,
-    subtractVectors,
-    wrapAngle,
-} from '../drawing/geometry.mjs';
+import { addVectors, convertToDegrees, getHeading, interpolateNumber, mirrorPoint, subtractVectors, wrapAngle } from '../drawing/geometry.mjs';
 import { solveSkeleton } from './skeleton.mjs';
 
 // In the side view the far limbs are offset a little, so that the near limbs do not hide them.

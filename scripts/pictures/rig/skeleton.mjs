@@ -1,14 +1,4 @@
-import {
-    addVectors,
-    clampNumber,
-    convertToRadians,
-    createHeadingVector,
-    interpolatePoint,
-    rotateVector,
-    solveTwoBones,
-    subtractVectors,
-    wrapAngle,
-} from '../drawing/geometry.mjs';
+import { addVectors, clampNumber, convertToRadians, createHeadingVector, interpolatePoint, rotateVector, solveTwoBones, subtractVectors, wrapAngle } from '../drawing/geometry.mjs';
 
 export const SIDES = ['near', 'far'];
 
