@@ -1,4 +1,13 @@
-import { clampNumber, convertToDegrees, getDistance, getDotProduct, getHeading, normalizeVector, subtractVectors, wrapAngle } from '../drawing/geometry.mjs';
+import {
+    clampNumber,
+    convertToDegrees,
+    getDistance,
+    getDotProduct,
+    getHeading,
+    normalizeVector,
+    subtractVectors,
+    wrapAngle,
+} from '../drawing/geometry.mjs';
 import { BONES, SIDES } from '../rig/skeleton.mjs';
 
 const REACH_TOLERANCE = 0.6;

@@ -26,6 +26,24 @@ const createBandsToHands = (sides, getRoute) => (skeleton) =>
 /** A long band from the point `anchor` to each hand of `sides`. */
 export const createAnchoredBand = ({ anchor, sides = SIDES }) => createBandsToHands(sides, () => [anchor]);
 
+/** The two edges of the forearm just below the elbow, where a band loop or a cable cuff sits. */
+export const getForearmCuffEdges = ({ elbow, wrist }) => {
+    const transformArmPoint = createTransform(interpolatePoint(elbow, wrist, 0.3), getHeading(elbow, wrist));
+    return [transformArmPoint([-3.4, 0]), transformArmPoint([3.4, 0])];
+};
+
+/** A long band from the point `anchor`, looped around each forearm. */
+export const createForearmBand =
+    ({ anchor }) =>
+    (skeleton) =>
+        SIDES.map((sideName) => {
+            const edges = getForearmCuffEdges(skeleton[sideName]);
+            const knot = interpolatePoint(edges[0], anchor, 0.3);
+            return {
+                [sideName]: drawBand([anchor, knot, ...edges, knot], getSideColor(PALETTE.band, sideName, skeleton)),
+            };
+        });
+
 /** A long band from under each foot to the hand on the same side. */
 export const createUnderfootBand = ({ sides = SIDES } = {}) =>
     createBandsToHands(sides, ({ heel, ball }) => [addVectors(interpolatePoint(heel, ball, 0.6), [0, 1])]);
@@ -71,8 +89,8 @@ export const createDoorAnchor = ({ anchor: [x, y], facing = -1 }) => ({
         drawRectangle(0, 0, DOOR_WIDTH, DOOR_HEIGHT, 1, PALETTE.wall),
         drawRectangle(2.4, 0.8, DOOR_WIDTH - 4.8, DOOR_HEIGHT - 4, 0.6, tintColor(PALETTE.wall, 0.35)),
         [14, 108].map((bottom) => drawRectangle(5.5, bottom, DOOR_WIDTH - 11, 68, 0.8, tintColor(PALETTE.wall, 0.12))),
-        strokePath(`M${DOOR_WIDTH - 5.5} 95h-6`, PALETTE.iron, 1.6),
-        drawCircle([DOOR_WIDTH - 5.5, 95], 1.9, PALETTE.iron),
+        strokePath(`M${DOOR_WIDTH - 5.5} 88h-6`, PALETTE.iron, 1.6),
+        drawCircle([DOOR_WIDTH - 5.5, 88], 1.9, PALETTE.iron),
     ),
     foreground: transformGroup(
         { position: [x, y], flip: -facing },

@@ -1,7 +1,8 @@
 import { createTransform, getHeading } from '../drawing/geometry.mjs';
 import { PALETTE, shadeColor } from '../drawing/palette.mjs';
-import { strokePath, transformGroup } from '../drawing/svg.mjs';
+import { createLinePath, strokePath, transformGroup } from '../drawing/svg.mjs';
 import { SIDES } from '../rig/skeleton.mjs';
+import { getForearmCuffEdges } from './bands.mjs';
 import { SEAT_HEIGHT } from './home.mjs';
 import { createCable, createFrame, createHandle, createPad, createPulley, createWeightStack } from './machineParts.mjs';
 
@@ -54,15 +55,30 @@ export const createRack = ({ x, hookHeight = 128, safetyHeight, height = 180, fa
 /**
  * A cable column whose cable runs from the point `pulley` to a handle in the hands of `sides`. The stack rises once
  * the cable is longer than `restLength`. `facing` is -1 for a column on the figure's right and 1 for one on her left.
- * `boomLength` is the horizontal distance from the pulley to the column.
+ * `boomLength` is the horizontal distance from the pulley to the column. `hasCuff` replaces the handle with a
+ * forearm cuff.
  */
 export const createCableColumn =
-    ({ pulley, restLength, facing = -1, height = 186, boomLength = 5, sides = SIDES, layer = 'overTorso' }) =>
+    ({
+        pulley,
+        restLength,
+        facing = -1,
+        height = 186,
+        boomLength = 5,
+        sides = SIDES,
+        hasCuff = false,
+        layer = 'overTorso',
+    }) =>
     (skeleton) => {
-        const { palm } = skeleton[sides[0]];
+        const [sideName] = sides;
+        const cuffEdges = getForearmCuffEdges(skeleton[sideName]);
+        const cableEnd = hasCuff ? cuffEdges[0] : skeleton[sideName].palm;
+        const attachment = hasCuff
+            ? { [sideName]: strokePath(createLinePath(cuffEdges), PALETTE.iron, 5) }
+            : createHandle({ position: cableEnd, angle: getHeading(pulley, cableEnd), layer: sideName, heldBy: sides });
         const frontX = pulley[0] - facing * boomLength;
         const backX = frontX - facing * COLUMN_WIDTH;
-        const cableLength = Math.hypot(palm[0] - pulley[0], palm[1] - pulley[1]);
+        const cableLength = Math.hypot(cableEnd[0] - pulley[0], cableEnd[1] - pulley[1]);
         return [
             createWeightStack({ x: (frontX + backX) / 2, height, lift: Math.max(0, cableLength - restLength) / 2 }),
             createFrame({
@@ -75,8 +91,8 @@ export const createCableColumn =
             }),
             createTube([frontX + facing * 8, 2], [backX - facing * 2, 2]),
             createTube([frontX, pulley[1]], pulley),
-            createCable({ points: [pulley, palm], layer }),
+            createCable({ points: [pulley, cableEnd], layer }),
             createPulley({ position: pulley, layer }),
-            createHandle({ position: palm, angle: getHeading(pulley, palm), layer: sides[0], heldBy: sides }),
+            attachment,
         ];
     };

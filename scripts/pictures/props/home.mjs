@@ -58,10 +58,8 @@ export const createChair = ({ x, facing = 1 }) => ({
 
 /** Front view, centered on `x`. */
 export const createFrontChair = ({ x }) => ({
-    surfaces: [
-        createLevelSurface(x - 4, x + 4, SEAT_HEIGHT),
-        ...[-21, 21].map((offset) => createLevelSurface(x + offset, x + offset, CHAIR_BACK_HEIGHT)),
-    ],
+    // Only the middle of the seat is declared: the legs pass in front of the rest.
+    surfaces: [createLevelSurface(x - 4, x + 4, SEAT_HEIGHT)],
     footprint: [x - 20, x + 20],
     background: transformGroup(
         { position: [x, 0] },
@@ -120,7 +118,7 @@ export const createCushion = ({ position, width = 34, height = 9, angle = 0, lay
     const [x, y] = [width / 2, height / 2];
     const shape = `M${-x} ${y * 0.6}Q0 ${y * 1.6} ${x} ${y * 0.6}Q${x - 1.5} 0 ${x} ${-y * 0.6}Q0 ${-y * 1.3} ${-x} ${-y * 0.6}Q${1.5 - x} 0 ${-x} ${y * 0.6}Z`;
     return {
-        surfaces: [createLevelSurface(-x, x, y).map(createTransform(position, angle))],
+        surfaces: [createLevelSurface(-x / 2, x / 2, y).map(createTransform(position, angle))],
         [layer]: transformGroup(
             { position, angle },
             strokePath(shape, shadeColor(PALETTE.canvas, 0.13), 1.2),

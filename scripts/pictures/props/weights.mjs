@@ -1,6 +1,14 @@
 import { addVectors, createRange, getHeading, interpolatePoint, rotateVector } from '../drawing/geometry.mjs';
 import { FAR_SHADE, PALETTE, shadeColor, tintColor } from '../drawing/palette.mjs';
-import { createCurvePath, createLinePath, drawCircle, drawRectangle, fillShaded, strokePath, transformGroup } from '../drawing/svg.mjs';
+import {
+    createCurvePath,
+    createLinePath,
+    drawCircle,
+    drawRectangle,
+    fillShaded,
+    strokePath,
+    transformGroup,
+} from '../drawing/svg.mjs';
 import { SIDES } from '../rig/skeleton.mjs';
 
 /** `color` as it appears on `sideName`: shaded on the far side of a side view. */

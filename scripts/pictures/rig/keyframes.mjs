@@ -1,4 +1,12 @@
-import { addVectors, convertToDegrees, getHeading, interpolateNumber, mirrorPoint, subtractVectors, wrapAngle } from '../drawing/geometry.mjs';
+import {
+    addVectors,
+    convertToDegrees,
+    getHeading,
+    interpolateNumber,
+    mirrorPoint,
+    subtractVectors,
+    wrapAngle,
+} from '../drawing/geometry.mjs';
 import { solveSkeleton } from './skeleton.mjs';
 
 // In the side view the far limbs are offset a little, so that the near limbs do not hide them.
@@ -65,7 +73,7 @@ const getDepthAngle = (from, to) => {
 };
 
 /** Restates a solved limb as bone angles. */
-const convertToAngles = ({ pitch, roll, shape }, skeleton, limbName) => {
+const convertToAngles = ({ pitch, roll, shape, isMirrored }, skeleton, limbName) => {
     const [sideName, ...jointNames] = LIMB_JOINTS[limbName];
     const side = skeleton[sideName];
     const [root, joint, end] = jointNames.map((name) => side[name]);
@@ -73,6 +81,7 @@ const convertToAngles = ({ pitch, roll, shape }, skeleton, limbName) => {
         pitch,
         roll,
         shape,
+        isMirrored,
         angles: [getHeading(root, joint), getHeading(joint, end)],
         depthAngles: [getDepthAngle(root, joint), getDepthAngle(joint, end)],
         heading: getHeading(side.wrist, side.palm),

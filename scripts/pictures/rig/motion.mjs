@@ -50,9 +50,13 @@ export const hasLoop = ({ motion, drawCloseUp }) => motion !== 'hold' && !drawCl
  * @property {number} [delayMs]
  */
 
-/** @returns {Frame[]} The start and end positions. */
+/** @returns {Frame[]} The two positions of the still: by default, `start` and `end`. */
 export const listStillFrames = (picture) =>
-    [0, 1].map((progress) => ({ skeleton: getSkeleton(picture, progress), progress, floorOffset: 0 }));
+    (picture.stillProgress ?? [0, 1]).map((progress) => ({
+        skeleton: getSkeleton(picture, progress),
+        progress,
+        floorOffset: 0,
+    }));
 
 const listPhaseFrames = (picture, { frameCount, delayMs, pauseMs, applyEasing }, isReturning) =>
     Array.from({ length: frameCount }, (_, index) => {
@@ -65,15 +69,10 @@ const listPhaseFrames = (picture, { frameCount, delayMs, pauseMs, applyEasing },
         };
     });
 
-/** @returns {Frame[]} One repetition. With `isOneWay`, it stops at `end` and cuts back to `start`. */
+/** @returns {Frame[]} One repetition. */
 export const listLoopFrames = (picture) => {
-    const { motion = 'lift', strideLength = 0, isOneWay } = picture;
+    const { motion = 'lift', strideLength = 0 } = picture;
     const [outwardPhase, returnPhase] = MOTION_PHASES[motion];
-    const frames = isOneWay
-        ? [
-              ...listPhaseFrames(picture, { ...outwardPhase, frameCount: outwardPhase.frameCount * 2 }, false),
-              ...listPhaseFrames(picture, { ...returnPhase, frameCount: 1 }, true),
-          ]
-        : [...listPhaseFrames(picture, outwardPhase, false), ...listPhaseFrames(picture, returnPhase, true)];
+    const frames = [...listPhaseFrames(picture, outwardPhase, false), ...listPhaseFrames(picture, returnPhase, true)];
     return frames.map((frame, index) => ({ ...frame, floorOffset: (strideLength * index) / frames.length }));
 };

@@ -1,4 +1,12 @@
-import { addVectors, getHeading, interpolatePoint, normalizeVector, rotateVector, scaleVector, subtractVectors } from '../drawing/geometry.mjs';
+import {
+    addVectors,
+    getHeading,
+    interpolatePoint,
+    normalizeVector,
+    rotateVector,
+    scaleVector,
+    subtractVectors,
+} from '../drawing/geometry.mjs';
 import { PALETTE } from '../drawing/palette.mjs';
 import { createLinePath, fillPath, formatPoint, joinMarkup, strokePath, transformGroup } from '../drawing/svg.mjs';
 
