@@ -55,6 +55,10 @@ test.each([
     expect(parseText(`${ORIGINAL}${row}\n`).skipped).toEqual([{ line: 4, reason }]);
 });
 
+test('reads a unit typed after the weight', () => {
+    expect(listParsedSets(parseText(buildStrongFile({ weight: '12.5 lbs' })))).toMatchObject([{ weight: 12.5, units: 'lb' }]);
+});
+
 test('removes control characters and repeated spaces from a name', () => {
     const text = buildStrongFile({ name: ' Sled\u00A0\n<b>Push</b>\0' });
     expect(parseText(text).workouts[0].exercises[0].name).toBe('Sled <b>Push</b>');

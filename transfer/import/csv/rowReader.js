@@ -17,6 +17,7 @@ import { createNumberReader } from './numbers';
  */
 
 const NUMBER_FIELDS = ['weight', 'reps', 'seconds'];
+const WEIGHT_WITH_UNITS_PATTERN = /^([\d.,]+)\s?([a-z]+)$/i;
 
 /** Classifies Strong's "Set Order" (a number, W, D, F or a word) and Hevy's "set_type". */
 const classifySetType = (cell = '') => {
@@ -31,6 +32,12 @@ const readName = (cell = '') => {
     return cleanText(cell);
 };
 
+/** Moves the unit of a weight typed as "8 kg" to the units cell. */
+const splitWeightUnits = (row) => {
+    const match = WEIGHT_WITH_UNITS_PATTERN.exec(row.cells.weight);
+    return match ? { ...row, cells: { ...row.cells, weight: match[1], units: match[2] } } : row;
+};
+
 const collectCells = (rows, fields) => fields.flatMap((field) => rows.map(({ cells }) => cells[field])).filter(Boolean);
 
 /**
@@ -39,7 +46,7 @@ const collectCells = (rows, fields) => fields.flatMap((field) => rows.map(({ cel
  * for a row that does not describe a set.
  */
 export const createRowReader = (table, today) => {
-    const alignedRows = table.rows.filter(({ shapeError }) => !shapeError);
+    const alignedRows = table.rows.filter(({ shapeError }) => !shapeError).map(splitWeightUnits);
     const readNumber = createNumberReader(collectCells(alignedRows, NUMBER_FIELDS));
     const readDateTime = createDateTimeReader(collectCells(alignedRows, ['start', 'end']));
     const getName = memoize(readName);
@@ -47,7 +54,8 @@ export const createRowReader = (table, today) => {
     const getUnits = memoize(parseUnits);
     const getDurationSeconds = memoize(parseDurationSeconds);
 
-    return ({ line, cells, shapeError }) => {
+    return (row) => {
+        const { line, cells, shapeError } = splitWeightUnits(row);
         if (shapeError) return { skipReason: shapeError };
         if (cells.start === '') return { skipReason: 'no date' };
         assertUtf8(cells.start);
