@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 import { isDateKey } from '../../utils/dates';
 import { formatNumber } from '../../utils/text';
@@ -5,7 +6,9 @@ import { formatNumber } from '../../utils/text';
 // Each message completes the sentence "… but it must be <message>".
 
 const DATE_KEY_LENGTH = 'yyyy-MM-dd'.length;
-const ISO_TIME_PATTERN = /^(T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-][01]\d:[0-5]\d)?)?$/;
+const ISO_DATE_TIME_PATTERN =
+    /^[12]\d{3}-\d\d-\d\d([T ]([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-][01]\d:?[0-5]\d)?)?$/;
+const STORED_TIME_PATTERN = /T\d\d:\d\d:\d\d\.\d{3}Z$/;
 
 // SQLite alters NUL and lone surrogates, which could turn two distinct keys into one.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/;
@@ -16,7 +19,9 @@ const isStorableKey = (text) =>
 
 const getDatePart = (text) => text.slice(0, DATE_KEY_LENGTH);
 
-const isIsoDateTime = (text) => isDateKey(getDatePart(text)) && ISO_TIME_PATTERN.test(text.slice(DATE_KEY_LENGTH));
+const isIsoDateTime = (text) => ISO_DATE_TIME_PATTERN.test(text) && isDateKey(getDatePart(text));
+
+const toStoredTimestamp = (text) => (STORED_TIME_PATTERN.test(text) ? text : parseISO(text).toISOString());
 
 const describeRange = ({ min, max }) => `from ${formatNumber(min)} to ${formatNumber(max)}`;
 
@@ -56,7 +61,11 @@ export const timeOfDaySchema = createStringSchema(
     'a time such as 08:30',
 );
 
-export const timestampSchema = createStringSchema(isIsoDateTime, 'a real date and time such as 2027-01-07T09:00:00Z');
+/** Converts to the form of `toISOString()`, because SQL compares timestamps as text. */
+export const timestampSchema = v.pipe(
+    createStringSchema(isIsoDateTime, 'a real date and time such as 2027-01-07T09:00:00Z'),
+    v.transform(toStoredTimestamp),
+);
 
 /** Takes the date part of a timestamp as written, so that the device's time zone cannot shift the day. */
 export const dateSchema = v.pipe(

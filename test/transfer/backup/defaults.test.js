@@ -47,6 +47,14 @@ test.each(['sessions', 'benchmarks'])('takes the date part of a timestamp in %s'
     expect(readRecords()[table][0].date).toBe('2027-01-03');
 });
 
+test.each(['2027-01-05T14:30:00+05:30', '2027-01-05 09:00:00.000Z', '2027-01-05T09:00+0000'])(
+    'stores the timestamp %s in UTC form',
+    (startedAt) => {
+        backup.sessions[0].startedAt = startedAt;
+        expect(readRecords().sessions[0].startedAt).toBe('2027-01-05T09:00:00.000Z');
+    },
+);
+
 test('derives weekStart from the date', () => {
     backup.sessions[0].weekStart = '2027-01-03T23:00:00.000Z';
     expect(readRecords().sessions[0].weekStart).toBe('2027-01-04');

@@ -55,6 +55,7 @@ test.each([
     ['load is "10"', changeRecord('setLogs', { load: '10' })],
     ['reps is 7.5', changeRecord('setLogs', { reps: 7.5 })],
     ['date is "2027-02-30", but it must be a real date', changeRecord('sessions', { date: '2027-02-30' })],
+    ['date is "0000-01-01"', changeRecord('sessions', { date: '0000-01-01' })],
     ['startedAt is', changeRecord('sessions', { startedAt: '2027-01-05T25:00:00Z' })],
     ['one of: low, steady, strong', changeRecord('sessions', { energy: 'high' })],
     ['targetSets is 1000000000', changeRecord('sessionExercises', { targetSets: 1e9 })],

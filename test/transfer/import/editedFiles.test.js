@@ -56,7 +56,9 @@ test.each([
 });
 
 test('reads a unit typed after the weight', () => {
-    expect(listParsedSets(parseText(buildStrongFile({ weight: '12.5 lbs' })))).toMatchObject([{ weight: 12.5, units: 'lb' }]);
+    expect(listParsedSets(parseText(buildStrongFile({ weight: '12.5 lbs' })))).toMatchObject([
+        { weight: 12.5, units: 'lb' },
+    ]);
 });
 
 test('removes control characters and repeated spaces from a name', () => {

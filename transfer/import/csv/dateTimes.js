@@ -23,7 +23,7 @@ const SERIAL_PATTERN = /^[3-6]\d{4}([.,]\d+)?$/;
 const DATE_TIME_PATTERN =
     /^(.*?[^\d.:/+-])(\d{1,2})(?:[:.]| h )(\d\d)(?:[:.](\d\d)(?:\.\d+)?)?(?: ?([ap])\.? ?m\.?)?(?: ?(?:z|utc|[+-]\d\d:?\d\d))?$/;
 // Chinese, Japanese and Korean write the half of the day before the time.
-const MERIDIEM_PREFIX_PATTERNS = { a: /上午|凌晨|午前|오전/, p: /下午|晚上|午後|오후/ };
+const MERIDIEM_PREFIX_PATTERNS = { a: /上午|凌晨|午前|오전|\bam $/, p: /下午|晚上|午後|오후|\bpm $/ };
 
 const padTwoDigits = (value) => String(value).padStart(2, '0');
 
