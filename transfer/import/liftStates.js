@@ -2,17 +2,18 @@ import { BASE_REPS } from '../../training/loads/liftState';
 
 const MIN_WORKING_REPS = 5;
 
+// A band lift has none, because a file never says which band she used.
 const listWorkingSets = (session, { id, loadType, measure }) =>
     session.exercises
         .filter((logged) => logged.exerciseId === id && logged.loadType === loadType && logged.measure === measure)
         .flatMap(({ sets }) => sets)
-        .filter(({ isWarmUp, reps, load }) => !isWarmUp && reps >= MIN_WORKING_REPS && load !== 0);
+        .filter(({ isWarmUp, reps }) => !isWarmUp && reps >= MIN_WORKING_REPS)
+        .filter(({ load }) => loadType === 'bodyweight' || load !== null);
 
 const compareHeaviestFirst = (first, second) => (second.load ?? 0) - (first.load ?? 0) || second.reps - first.reps;
 
 const deriveLiftState = (session, exercise) => {
-    // A file never says which band she used.
-    if (exercise.block !== 'lift' || exercise.loadType === 'band') return null;
+    if (exercise.block !== 'lift') return null;
     const [heaviestSet] = listWorkingSets(session, exercise).sort(compareHeaviestFirst);
     if (!heaviestSet) return null;
     return {

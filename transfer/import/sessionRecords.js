@@ -20,11 +20,9 @@ const partitionSets = (sets) => {
     return groups;
 };
 
-// The file decides the load type, not the match: a weight is never dropped or read as a band's rank.
-const selectLoadType = (sets, exercise) => {
-    if (sets.some(({ loadKg }) => loadKg > 0)) return 'kg';
-    return exercise?.loadType === 'band' ? 'band' : 'bodyweight';
-};
+// A weight in the file overrides the match's load type, so that it is never dropped or read as a band's rank.
+const selectLoadType = (sets, exercise) =>
+    sets.some(({ loadKg }) => loadKg > 0) ? 'kg' : (exercise?.loadType ?? 'bodyweight');
 
 const getSetAmount = ({ reps, seconds }, measure) =>
     measure === 'seconds' ? parseSetAmount(String(seconds), measure).value : { reps, seconds: seconds || null };
@@ -37,7 +35,8 @@ const createLoggedExercise = ({ name, exercise, measure, sets }, { sessionId, or
         sessionExerciseId: id,
         setNo: index + 1,
         ...getSetAmount(set, measure),
-        load: loadType === 'kg' ? set.loadKg : null,
+        // Strong writes 0 for a weight that was never entered.
+        load: set.loadKg > 0 ? set.loadKg : null,
         effort: null,
         done: true,
         isWarmUp: set.isWarmUp,

@@ -45,7 +45,14 @@ describe('records', () => {
         });
     });
 
-    test('stores an exercise without any weight as bodyweight', () => {
+    test('stores a missing weight on a loaded lift as null', () => {
+        expect(planRows({ weight: 0 })).toMatchObject({
+            sessionExercises: [{ loadType: 'kg' }],
+            setLogs: [{ load: null }],
+        });
+    });
+
+    test('stores an unmatched exercise without any weight as bodyweight', () => {
         expect(planRows({ name: 'Chin Up', weight: '' })).toMatchObject({
             sessionExercises: [{ loadType: 'bodyweight' }],
             setLogs: [{ load: null, reps: 10 }],
@@ -135,7 +142,8 @@ describe('lift states', () => {
 
     test.each([
         ['an unmatched exercise', { name: 'Sled Push' }],
-        ['a band exercise', { name: 'Band Row', weight: 3 }],
+        ['a band exercise', { name: 'Band Row', weight: 0 }],
+        ['a band exercise with a weight', { name: 'Band Row', weight: 3 }],
         ['a warm-up exercise', { name: 'March', weight: 0, reps: 0, seconds: 60 }],
         ['a loaded lift without a weight', { weight: 0 }],
         ['a timed lift logged in reps', { name: "Farmer's Carry (Dumbbell)" }],
