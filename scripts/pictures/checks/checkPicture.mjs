@@ -2,6 +2,7 @@ import { CAST } from '../figure/cast.mjs';
 import { listContacts } from '../rig/contacts.mjs';
 import { resolveEnvironment } from '../rig/environment.mjs';
 import { MOTION_TYPES, hasLoop, listLoopFrames, listStillFrames } from '../rig/motion.mjs';
+import { listPanelPictures } from '../scene/panels.mjs';
 import { checkBoneLengths, checkJointRanges, checkReach } from './anatomy.mjs';
 import { checkBalance, checkFootSliding, checkGroundContact, checkHandSupport, checkPenetration } from './support.mjs';
 
@@ -42,5 +43,6 @@ export const checkPicture = (picture) => {
             failures.set(message, `${message} (${detail}; progress ${frame.progress.toFixed(2)})`);
         }
     }
-    return [...failures.values()];
+    const replacementPanels = listPanelPictures(picture).filter((panel) => panel !== picture);
+    return [...failures.values(), ...replacementPanels.flatMap(checkPicture)];
 };

@@ -7,6 +7,7 @@ import { listBodyParts, listContacts } from '../rig/contacts.mjs';
 import { resolveEnvironment } from '../rig/environment.mjs';
 import { listStillFrames } from '../rig/motion.mjs';
 import { drawArrow } from './guides.mjs';
+import { listPanelPictures } from './panels.mjs';
 
 /** Body parts higher than this cast no floor shadow. */
 const SHADOW_MAX_HEIGHT = 20;
@@ -51,10 +52,12 @@ const drawScene = (picture, skeleton, walkway) => {
 /** The two panels of a still, in world coordinates: the start with its arrows, and the end with its form cue. */
 export const drawStillPanels = (picture) => {
     const { arrows = [], drawCue } = picture;
-    const [start, end] = listStillFrames(picture).map(({ skeleton }) => skeleton);
+    const [startPicture, endPicture] = listPanelPictures(picture);
+    const [{ skeleton: start }] = listStillFrames(startPicture);
+    const [, { skeleton: end }] = listStillFrames(endPicture);
     return [
-        joinMarkup(drawScene(picture, start), arrows.map(drawArrow)),
-        joinMarkup(drawScene(picture, end), drawCue?.(end)),
+        joinMarkup(drawScene(startPicture, start), arrows.map(drawArrow)),
+        joinMarkup(drawScene(endPicture, end), drawCue?.(end)),
     ];
 };
 
