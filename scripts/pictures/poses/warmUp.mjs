@@ -21,12 +21,12 @@ const createScrollingCounter = ({ near, far }) => {
 /** One heel-to-toe step: `swingFoot` passes from behind `stanceFoot` to just in front of it. */
 const createTandemStep = (swingFoot, stanceFoot) =>
     [
-        { hipHeight: 85.2, position: [-16, 0] },
-        { hipHeight: 86.1, position: [-22.6, 0.4], pitch: 30 },
-        { hipHeight: 86.35, position: [-12, 6], pitch: 26 },
-        { hipHeight: 86.05, position: [15, 3], pitch: -12 },
-    ].map(({ hipHeight, ...foot }, index) => ({
-        position: [-2, hipHeight],
+        { position: [-16, 0] },
+        { position: [-22.6, 0.4], pitch: 30 },
+        { position: [-12, 6], pitch: 26 },
+        { position: [15, 3], pitch: -12 },
+    ].map((foot, index) => ({
+        position: [-2.6, 85.6],
         [swingFoot]: foot,
         [stanceFoot]: { position: [-16 + SHOE_LENGTH * (1 - index / 4), 0] },
     }));
@@ -105,7 +105,7 @@ export const POSES = {
             { nearFoot: { angles: [14, -18], pitch: 3 } },
             { nearFoot: { angles: [1, -27], pitch: 15 } },
         ],
-        end: { lean: 2, nearFoot: { angles: [-15, -33], pitch: 36 } },
+        end: { nearFoot: { angles: [-15, -33], pitch: 36 } },
         arrows: [{ from: [-12, 22], to: [-35, 31], curvature: 2 }],
         drawCue: () => drawArrow({ from: [19, 22], to: [44, 32], curvature: -2 }),
     },

@@ -54,7 +54,8 @@ export const createDoorway = ({ halfWidth }) => {
     return {
         surfaces: jambXs.map((x) => [0, DOORWAY_HEIGHT].map((y) => [x, y])),
         footprint: jambXs,
-        background: [
+        // She faces the viewer, so her forearms press on the far side of the frame.
+        foreground: [
             strokePath(createFramePath(0), tintColor(PALETTE.wall, 0.3), JAMB_WIDTH),
             strokePath(createFramePath(JAMB_WIDTH / 2 - 0.9), PALETTE.wall, 1.8),
             jambXs.map((x) => drawRectangle(x - 5, -1.5, 10, 12, 0.8, PALETTE.wall)),

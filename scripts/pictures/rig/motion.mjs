@@ -16,6 +16,10 @@ const MOTION_PHASES = {
         { frameCount: 16, delayMs: 75, pauseMs: 600, applyEasing: easeInOut },
         { frameCount: 16, delayMs: 75, pauseMs: 450, applyEasing: easeInOut },
     ],
+    balance: [
+        { frameCount: 10, delayMs: 110, pauseMs: 600, applyEasing: easeInOut },
+        { frameCount: 13, delayMs: 190, pauseMs: 2000, applyEasing: easeInOut },
+    ],
     impact: [
         { frameCount: 6, delayMs: 40, pauseMs: 450, applyEasing: easeIn },
         { frameCount: 14, delayMs: 70, pauseMs: 750, applyEasing: easeInOut },
