@@ -1,6 +1,7 @@
 import { addVectors, createRange, getHeading, interpolatePoint, rotateVector } from '../drawing/geometry.mjs';
 import { FAR_SHADE, PALETTE, shadeColor, tintColor } from '../drawing/palette.mjs';
 import {
+    createClosedPath,
     createCurvePath,
     createLinePath,
     drawCircle,
@@ -32,7 +33,8 @@ export const drawDumbbell = (position, angle, color = PALETTE.iron) => {
     );
 };
 
-const drawDumbbellEnd = (position, color) => {
+/** A dumbbell seen from its end. */
+export const drawDumbbellEnd = (position, color) => {
     const hexagon = `${createLinePath(createRange(0, 300, 6).map((angle) => rotateVector([5.8, 0], angle)))}Z`;
     return transformGroup(
         { position },
@@ -61,12 +63,15 @@ export const createDumbbells =
             return { ...part, [sideName]: drawDumbbell(palm, angle, color) };
         });
 
-/** One upright dumbbell that both hands hold by its upper head. It tilts by `leanFactor` times the torso's lean. */
+/**
+ * One upright dumbbell that both hands hold `gripHeight` above its center. It tilts by `leanFactor` times the
+ * torso's lean.
+ */
 export const createGobletDumbbell =
-    ({ leanFactor = 0.6 } = {}) =>
+    ({ leanFactor = 0.6, gripHeight = 6 } = {}) =>
     ({ near, far, lean }) => {
         const tilt = -lean * leanFactor;
-        const position = addVectors(interpolatePoint(near.palm, far.palm, 0.5), rotateVector([0, -6], tilt));
+        const position = addVectors(interpolatePoint(near.palm, far.palm, 0.5), rotateVector([0, -gripHeight], tilt));
         return { heldBy: SIDES, loads: [{ position, kilograms: 8 }], overTorso: drawDumbbell(position, 90 + tilt) };
     };
 
@@ -105,6 +110,16 @@ export const createBarbell =
                 : createSideBarbellLayers(center, plateRadius);
         return { heldBy: SIDES, loads: [{ position: center, kilograms: 20 }], ...layers };
     };
+
+/** Side view: `createBarbell` with the near plate outlined, for lifts in which her legs hide much of the far plate. */
+export const createOutlinedBarbell = ({ plateRadius }) => {
+    const rim = createClosedPath(createRange(0, 345, 24).map((angle) => rotateVector([plateRadius - 0.8, 0], angle)));
+    const plate = [drawCircle([0, 0], plateRadius, PALETTE.iron, 0.18), strokePath(rim, PALETTE.steel, 1.6)];
+    return [
+        ({ near }) => ({ foreground: transformGroup({ position: near.palm }, plate) }),
+        createBarbell({ plateRadius }),
+    ];
+};
 
 /** A shopping bag that hangs from each hand of `sides`. Its base is 38 cm below the palm. */
 export const createBags =
