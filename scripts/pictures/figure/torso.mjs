@@ -122,8 +122,8 @@ const createSideShapes = ({ transformTorsoPoint, near, lean, head, headAngle }, 
 };
 
 /** Centimeters by which the shoulders are raised while the arms hang. */
-const getShrugHeight = ({ shoulder, elbow }, transformTorsoPoint) => {
-    const isArmHanging = Math.abs(getHeading(shoulder, elbow)) < 15;
+const getShrugHeight = ({ shoulder, wrist }, transformTorsoPoint) => {
+    const isArmHanging = Math.abs(getHeading(shoulder, wrist)) < 15;
     return isArmHanging ? Math.max(0, shoulder[1] - transformTorsoPoint(FRONT_SHOULDER)[1]) : 0;
 };
 
