@@ -1,3 +1,4 @@
+import { createTaskQueue } from '../utils/taskQueue';
 import { migrateSchema } from './migrate';
 
 /**
@@ -24,14 +25,9 @@ import { migrateSchema } from './migrate';
  */
 export const openDatabase = async (connection) => {
     const listeners = new Set();
-    let queueTail = Promise.resolve();
+    const enqueueTask = createTaskQueue();
 
-    const enqueueJob = (job) => {
-        const result = queueTail.then(() => job(connection));
-        // The caller receives the rejection through `result`; the queue continues.
-        queueTail = result.catch(() => {});
-        return result;
-    };
+    const enqueueJob = (job) => enqueueTask(() => job(connection));
 
     const enqueueTransaction = async (job) => {
         let result;

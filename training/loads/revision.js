@@ -1,18 +1,16 @@
-import { hasDoneSet } from '../session/sets';
-
 /**
  * The state from which a lift's step is redone when its latest session is added, edited or deleted.
  * @param {object} input
  * @param {object|null} input.storedState
- * @param {import('../session/sets').LoggedExercise} [input.savedExercise] The lift as that session last stored it.
+ * @param {object} [input.savedExercise] The lift as that session last stored it, if it had a done set.
  * @param {string} input.date The session's date.
  * @returns {{stateBefore: object|null}|null} Null when the stored state is newer than the session.
  */
 export const findRevisionBase = ({ storedState, savedExercise, date }) => {
-    const lastDoneOn = storedState?.lastDoneOn ?? date;
+    if (!storedState) return { stateBefore: null };
+    const lastDoneOn = storedState.lastDoneOn ?? date;
     if (lastDoneOn > date) return null;
-    const isStepApplied =
-        Boolean(savedExercise) && hasDoneSet(savedExercise) && Boolean(storedState) && lastDoneOn === date;
+    const isStepApplied = savedExercise && lastDoneOn === date;
     return { stateBefore: isStepApplied ? savedExercise.stateBefore : storedState };
 };
 

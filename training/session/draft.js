@@ -13,20 +13,21 @@ const markAllSetsDone = (sessionExercise) => ({
     sets: listSets(sessionExercise).map((set) => ({ ...set, done: true })),
 });
 
+// A load chosen in the summary answered the sets as they were, so an edit withdraws it.
 const updateExercise = (draft, sessionExerciseId, update) => ({
     ...draft,
-    exercises: draft.exercises.map((exercise) => (exercise.id === sessionExerciseId ? update(exercise) : exercise)),
+    exercises: draft.exercises.map((exercise) => (exercise.id === sessionExerciseId ? { ...update(exercise), chosenNextLoad: null } : exercise)),
 });
 
-/** A completed session on `date`, filled in with the lifts that she would have been given. */
-export const createDraft = (context, date, createId) => {
-    const plan = buildSessionPlan({ ...context, today: date }, 'steady');
+/** A completed session on the context's date, filled in with the lifts that she would have been given. */
+export const createDraft = (context, createId) => {
+    const plan = buildSessionPlan(context, 'steady');
     const session = createSession({
         plan: { ...plan, prescriptions: plan.prescriptions.filter(({ block }) => block === 'lift') },
         energy: 'steady',
         profile: context.profile,
         isAway: false,
-        now: parseISO(`${date}T12:00`),
+        now: parseISO(`${context.today}T12:00`),
         createId,
     });
     return {
@@ -65,7 +66,7 @@ export const addDraftExercise = (draft, exercise, context, id) => {
     const prescription = prescribeExercise({
         exercise,
         targetSets: ADDED_EXERCISE_SET_COUNT,
-        context: { ...context, today: draft.date },
+        context,
         energy: draft.energy,
     });
     const order = (draft.exercises.at(-1)?.order ?? -1) + 1;

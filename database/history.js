@@ -1,0 +1,112 @@
+import { selectRecord, selectRecords } from './rows';
+import { DONE_SETS_SQL, SCORE_SQL, UNLOADED_REPS_SQL, VOLUME_SQL } from './setMetrics';
+
+const PAST_SESSION_SQL = "sessions.status IN ('completed', 'abandoned')";
+const NEWEST_FIRST_SQL = 'sessions.date DESC, sessions.startedAt DESC, sessions.rowid DESC';
+
+/** The latest `limit` past sessions, each with its set count and volume. */
+export const selectPastSessions = (connection, limit) =>
+    selectRecords(
+        connection,
+        `SELECT id, date, energy, status, foundationsNumber, source, title,
+            (SELECT count(*) FROM ${DONE_SETS_SQL} WHERE sessionId = sessions.id) AS setCount,
+            (SELECT total(${VOLUME_SQL}) FROM ${DONE_SETS_SQL} WHERE sessionId = sessions.id) AS volumeKg
+         FROM sessions WHERE ${PAST_SESSION_SQL} ORDER BY ${NEWEST_FIRST_SQL} LIMIT ?`,
+        [limit],
+    );
+
+export const selectSessionTotals = (connection, sessionId) =>
+    selectRecord(
+        connection,
+        `SELECT count(*) AS setCount, total(${VOLUME_SQL}) AS volumeKg, total(${UNLOADED_REPS_SQL}) AS unloadedRepCount
+         FROM ${DONE_SETS_SQL} WHERE sessionId = ?`,
+        [sessionId],
+    );
+
+const buildPastOccurrencesSql = (columns) => `
+    SELECT ${columns} FROM sessions CROSS JOIN sessionExercises ON sessionId = sessions.id AND exerciseId = ?1
+    WHERE ${PAST_SESSION_SQL}
+        AND EXISTS (SELECT 1 FROM setLogs WHERE sessionExerciseId = sessionExercises.id AND done = 1)`;
+
+/** The done sets of an exercise in its latest `sessionLimit` past sessions, newest session first. */
+export const selectRecentSets = async (connection, exerciseId, sessionLimit) => {
+    // Without this check, an exercise that she has never done would scan every session.
+    const hasOccurrence = await connection.getFirstAsync(
+        `SELECT 1 FROM ${DONE_SETS_SQL} CROSS JOIN sessions ON sessions.id = sessionId
+         WHERE exerciseId = ? AND ${PAST_SESSION_SQL} LIMIT 1`,
+        [exerciseId],
+    );
+    if (!hasOccurrence) return [];
+
+    const occurrencesSql = buildPastOccurrencesSql('sessionExercises.id, sessionId, date, startedAt, loadType, measure');
+    return selectRecords(
+        connection,
+        `SELECT sessionId, date, loadType, measure, setNo, reps, load, seconds, effort
+         FROM (${occurrencesSql} ORDER BY ${NEWEST_FIRST_SQL} LIMIT ?2) AS occurrences
+         CROSS JOIN setLogs ON sessionExerciseId = occurrences.id AND done = 1 AND isWarmUp = 0
+         ORDER BY date DESC, startedAt DESC, sessionId, setNo`,
+        [exerciseId, sessionLimit],
+    );
+};
+
+/** Whether a completed session after `session` ran a progression step for the exercise. */
+export const hasLaterProgression = async (connection, exerciseId, session) => {
+    const row = await connection.getFirstAsync(
+        `${buildPastOccurrencesSql('1')} AND status = 'completed' AND source IN ('app', 'manual') AND date >= ?2
+            AND (date, startedAt, sessions.rowid) > (SELECT date, startedAt, rowid FROM sessions WHERE id = ?3)
+         LIMIT 1`,
+        [exerciseId, session.date, session.id],
+    );
+    return row !== null;
+};
+
+/** The best set of each lift in `session` that beats every earlier set. A first attempt beats nothing. */
+export const selectPersonalBests = (connection, session) =>
+    selectRecords(
+        connection,
+        `WITH best AS (
+            SELECT exerciseId, loadType, measure, "order", setLogs.reps, load, seconds, max(${SCORE_SQL}) AS score
+            FROM ${DONE_SETS_SQL} WHERE sessionId = ? AND block = 'lift' GROUP BY exerciseId
+         )
+         SELECT exerciseId, loadType, measure, reps, load, seconds FROM best
+         WHERE score > (
+            SELECT max(${SCORE_SQL}) FROM ${DONE_SETS_SQL} CROSS JOIN sessions ON sessions.id = sessionId
+            WHERE exerciseId = best.exerciseId AND loadType = best.loadType AND measure = best.measure
+                AND (date, startedAt) < (?, ?)
+         )
+         ORDER BY "order"`,
+        [session.id, session.date, session.startedAt],
+    );
+
+/** The latest `limit` sessions completed in the app, newest first, as a PlanningContext needs them. */
+export const selectRecentSessions = async (connection, limit) => {
+    const rows = await connection.getAllAsync(
+        `SELECT date,
+            EXISTS (SELECT 1 FROM sessionExercises WHERE sessionId = sessions.id AND block = 'impact') AS hasImpactBlock,
+            (SELECT json_group_array(DISTINCT exerciseId) FROM ${DONE_SETS_SQL} WHERE sessionId = sessions.id) AS ids
+         FROM sessions WHERE status = 'completed' AND source IN ('app', 'manual')
+         ORDER BY ${NEWEST_FIRST_SQL} LIMIT ?`,
+        [limit],
+    );
+    return rows.map(({ date, hasImpactBlock, ids }) => ({
+        date,
+        hasImpactBlock: hasImpactBlock === 1,
+        doneExerciseIds: JSON.parse(ids),
+    }));
+};
+
+export const countFoundationsSessions = async (connection) => {
+    const { sessionCount } = await connection.getFirstAsync(
+        "SELECT count(*) AS sessionCount FROM sessions WHERE track = 'foundations' AND status = 'completed'",
+    );
+    return sessionCount;
+};
+
+/** One date for each session completed in the inclusive range. */
+export const selectCompletedDates = async (connection, { from, to }) => {
+    const rows = await connection.getAllAsync(
+        "SELECT date FROM sessions WHERE date BETWEEN ? AND ? AND status = 'completed'",
+        [from, to],
+    );
+    return rows.map((row) => row.date);
+};

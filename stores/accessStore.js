@@ -1,0 +1,84 @@
+import { createStore } from 'zustand/vanilla';
+import { BillingError } from '../services/billing';
+import { getAccessLevel, mergeStoreAnswer } from '../training/access';
+import { UserError } from '../utils/UserError';
+
+const ENTITLEMENT_KEY = 'oakrise:entitlement';
+
+const BILLING_MESSAGES = {
+    unreachable: 'The store could not be reached. Check your connection and try again.',
+    refused: 'The store did not accept that. Nothing has changed. Check your store account and try again.',
+    pending: 'Your purchase is waiting for approval. Oakrise will open as soon as the store confirms it.',
+};
+
+/** Runs a billing request. A cancel resolves to undefined; any other BillingError becomes a message for her. */
+const requestBilling = async (request) => {
+    try {
+        return await request();
+    } catch (error) {
+        if (!(error instanceof BillingError)) throw error;
+        if (error.code === 'cancelled') return undefined;
+        throw new UserError(BILLING_MESSAGES[error.code], { cause: error });
+    }
+};
+
+export const createAccessStore = ({ services: { billing, flags, clock } }) => {
+    const state = createStore(() => ({ entitlement: null, level: 'none' }));
+
+    const saveEntitlement = async (candidate) => {
+        const level = getAccessLevel(candidate, clock.now());
+        const entitlement = { ...candidate, isLapseSeen: level === 'lapsed' };
+        // The flag is only a cache of the store's answer, so access does not wait for the write.
+        state.setState({ entitlement, level });
+        await flags.setItem(ENTITLEMENT_KEY, JSON.stringify(entitlement));
+    };
+
+    /** Applies the current time to the cached entitlement, and returns the access level. */
+    const checkLevel = async () => {
+        const { entitlement, level } = state.getState();
+        if (getAccessLevel(entitlement, clock.now()) !== level) await saveEntitlement(entitlement);
+        return state.getState().level;
+    };
+
+    const load = async () => {
+        state.setState({ entitlement: JSON.parse(await flags.getItem(ENTITLEMENT_KEY)) });
+        await checkLevel();
+    };
+
+    const saveStoreAnswer = (answer) => saveEntitlement(mergeStoreAnswer(state.getState().entitlement, answer));
+
+    /** Asks the store in the background. Without an answer, the cached entitlement stands. */
+    const refreshEntitlement = async () => {
+        await checkLevel();
+        try {
+            await saveStoreAnswer(await billing.getEntitlement());
+        } catch (error) {
+            if (!(error instanceof BillingError)) throw error;
+        }
+    };
+
+    const buyPlan = (plan) => requestBilling(async () => saveStoreAnswer(await billing.buy(plan)));
+
+    const restorePurchase = () =>
+        requestBilling(async () => {
+            const answer = await billing.restore();
+            if (!answer) throw new UserError('No active subscription was found for this store account.');
+            await saveStoreAnswer(answer);
+        });
+
+    const openManagement = () => {
+        const { entitlement } = state.getState();
+        return requestBilling(() => billing.openManagement(entitlement?.active ? entitlement.plan : null));
+    };
+
+    return {
+        state,
+        load,
+        checkLevel,
+        refreshEntitlement,
+        loadPlans: () => requestBilling(() => billing.getPlans()),
+        buyPlan,
+        restorePurchase,
+        openManagement,
+    };
+};

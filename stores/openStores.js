@@ -1,0 +1,50 @@
+import { openDatabase } from '../database/database';
+import { createAccessStore } from './accessStore';
+import { createCheckInStore } from './checkInStore';
+import { createDataStore } from './dataStore';
+import { createDayStore } from './dayStore';
+import { createHistoryStore } from './historyStore';
+import { createImportStore } from './importStore';
+import { createPlanStore } from './planStore';
+import { createProfileStore } from './profileStore';
+import { createReminderStore } from './reminderStore';
+import { createSessionStore } from './sessionStore';
+import { createStepStore } from './stepStore';
+
+/**
+ * Opens the database and builds the stores on it. A store is an object of actions and loaders. One that keeps
+ * data in memory also has `state`, a zustand store, which changes only after the write has committed.
+ * @param {import('../services/services').Services} services
+ */
+export const openStores = async (services) => {
+    const database = await openDatabase(await services.openConnection());
+
+    const day = createDayStore({ services });
+    const access = createAccessStore({ services });
+    const profile = createProfileStore({ services, database, day });
+    const reminders = createReminderStore({ services, profile });
+    const steps = createStepStore({ services, database, day, profile });
+    const checkIns = createCheckInStore({ services, database, day });
+    const plan = createPlanStore({ database });
+    const session = createSessionStore({ services, database, access });
+    const history = createHistoryStore({ services, database, day });
+    const imports = createImportStore({ services, database, day });
+    const data = createDataStore({ services, database, profile, session, reminders });
+
+    await Promise.all([access.load(), profile.load(), session.load()]);
+
+    return {
+        day,
+        access,
+        profile,
+        reminders,
+        steps,
+        checkIns,
+        plan,
+        session,
+        history,
+        imports,
+        data,
+        subscribeToWrites: database.subscribe,
+    };
+};

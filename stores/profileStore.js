@@ -1,0 +1,80 @@
+import { createStore } from 'zustand/vanilla';
+import { DEFAULT_STEP_TARGET } from '../constants/domain';
+import { insertProfile, selectProfile, selectWeeklyTargets, updateProfile, upsertWeeklyTarget } from '../database/profile';
+import { getTrackForExperience } from '../training/planning/foundations';
+import { getTargetChanges, getWeekRecordRange } from '../training/week';
+
+const DISCLAIMER_KEY = 'oakrise:disclaimerSeen';
+
+export const createProfileStore = ({ services, database, day }) => {
+    const { flags, clock, createId, system } = services;
+    const state = createStore(() => ({ profile: null, isDisclaimerSeen: false }));
+
+    const load = async () => {
+        const [profile, disclaimerFlag] = await Promise.all([database.read(selectProfile), flags.getItem(DISCLAIMER_KEY)]);
+        state.setState({ profile, isDisclaimerSeen: disclaimerFlag !== null });
+    };
+
+    const acceptDisclaimer = async () => {
+        await flags.setItem(DISCLAIMER_KEY, 'true');
+        state.setState({ isDisclaimerSeen: true });
+    };
+
+    /** What Onboarding starts from. Equipment and experience have no default: she must answer them. */
+    const getDefaultAnswers = () => ({
+        equipment: [],
+        experience: null,
+        sessionsPerWeek: 3,
+        jointFlags: [],
+        impact: 'standard',
+        stepTarget: DEFAULT_STEP_TARGET,
+        stepSync: false,
+        units: system.getDefaultUnits(),
+        ownedWeights: null,
+        bands: null,
+    });
+
+    const createProfile = async (answers) => {
+        const profile = {
+            ...getDefaultAnswers(),
+            ...answers,
+            id: createId(),
+            track: getTrackForExperience(answers.experience),
+            createdAt: clock.now().toISOString(),
+            reminderTime: null,
+            lastExportAt: null,
+            benchmarkOfferDismissedOn: null,
+        };
+        await database.write((connection) => insertProfile(connection, profile));
+        state.setState({ profile });
+    };
+
+    const saveChanges = async (changes) => {
+        const profile = await database.write(async (connection) => {
+            const previousProfile = await selectProfile(connection);
+            const isExperienceChanged = changes.experience && changes.experience !== previousProfile.experience;
+            const trackChange = isExperienceChanged ? { track: getTrackForExperience(changes.experience) } : {};
+            const nextProfile = { ...previousProfile, ...trackChange, ...changes };
+            await updateProfile(connection, nextProfile.id, nextProfile);
+
+            const today = day.getToday();
+            const weeklyTargets = await selectWeeklyTargets(connection, getWeekRecordRange(today).from);
+            for (const target of getTargetChanges({ today, weeklyTargets, previousProfile, profile: nextProfile })) {
+                await upsertWeeklyTarget(connection, target);
+            }
+            return nextProfile;
+        });
+        state.setState({ profile });
+    };
+
+    return {
+        state,
+        load,
+        getProfile: () => state.getState().profile,
+        acceptDisclaimer,
+        clearDisclaimer: () => flags.removeItem(DISCLAIMER_KEY),
+        getDefaultAnswers,
+        createProfile,
+        saveChanges,
+    };
+};
