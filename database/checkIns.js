@@ -1,6 +1,7 @@
 import { selectRecord, selectRecords, upsertRecord } from './rows';
 
-export const selectCheckIn = (connection, date) => selectRecord(connection, 'SELECT * FROM checkIns WHERE date = ?', [date]);
+export const selectCheckIn = (connection, date) =>
+    selectRecord(connection, 'SELECT * FROM checkIns WHERE date = ?', [date]);
 
 /** The check-ins in the inclusive range, ascending. */
 export const selectCheckIns = (connection, { from, to }) =>

@@ -38,7 +38,9 @@ export const selectRecentSets = async (connection, exerciseId, sessionLimit) => 
     );
     if (!hasOccurrence) return [];
 
-    const occurrencesSql = buildPastOccurrencesSql('sessionExercises.id, sessionId, date, startedAt, loadType, measure');
+    const occurrencesSql = buildPastOccurrencesSql(
+        'sessionExercises.id, sessionId, date, startedAt, loadType, measure',
+    );
     return selectRecords(
         connection,
         `SELECT sessionId, date, loadType, measure, setNo, reps, load, seconds, effort

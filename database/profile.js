@@ -16,4 +16,5 @@ export const selectWeeklyTargets = (connection, fromDate) =>
         [fromDate],
     );
 
-export const upsertWeeklyTarget = (connection, target) => upsertRecord(connection, 'weeklyTargets', target, ['weekStart']);
+export const upsertWeeklyTarget = (connection, target) =>
+    upsertRecord(connection, 'weeklyTargets', target, ['weekStart']);

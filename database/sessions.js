@@ -13,7 +13,10 @@ const attachExercises = async (connection, session) => {
          WHERE sessionId = ? ORDER BY setNo`,
         [session.id],
     );
-    const attachSets = (exercise) => ({ ...exercise, sets: sets.filter((set) => set.sessionExerciseId === exercise.id) });
+    const attachSets = (exercise) => ({
+        ...exercise,
+        sets: sets.filter((set) => set.sessionExerciseId === exercise.id),
+    });
     return { ...session, exercises: exercises.map(attachSets) };
 };
 
@@ -36,8 +39,10 @@ export const saveSession = async (connection, { exercises, ...session }) => {
 
 export const updateSession = (connection, id, changes) => updateRecord(connection, 'sessions', id, changes);
 
-export const updateSessionExercise = (connection, id, changes) => updateRecord(connection, 'sessionExercises', id, changes);
+export const updateSessionExercise = (connection, id, changes) =>
+    updateRecord(connection, 'sessionExercises', id, changes);
 
-export const upsertSetLog = (connection, set) => upsertRecord(connection, 'setLogs', set, ['sessionExerciseId', 'setNo']);
+export const upsertSetLog = (connection, set) =>
+    upsertRecord(connection, 'setLogs', set, ['sessionExerciseId', 'setNo']);
 
 export const deleteSession = (connection, id) => connection.runAsync('DELETE FROM sessions WHERE id = ?', [id]);

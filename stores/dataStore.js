@@ -15,7 +15,11 @@ export const createDataStore = ({ services, database, profile, session, reminder
     const exportBackup = async () => {
         const now = clock.now();
         const text = serializeBackup(await database.read(selectAllRecords), now);
-        await files.shareText({ fileName: `oakrise-backup-${toDateKey(now)}.json`, text, mimeType: 'application/json' });
+        await files.shareText({
+            fileName: `oakrise-backup-${toDateKey(now)}.json`,
+            text,
+            mimeType: 'application/json',
+        });
         await profile.saveChanges({ lastExportAt: now.toISOString() });
     };
 

@@ -1,6 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 import { DEFAULT_STEP_TARGET } from '../constants/domain';
-import { insertProfile, selectProfile, selectWeeklyTargets, updateProfile, upsertWeeklyTarget } from '../database/profile';
+import {
+    insertProfile,
+    selectProfile,
+    selectWeeklyTargets,
+    updateProfile,
+    upsertWeeklyTarget,
+} from '../database/profile';
 import { getTrackForExperience } from '../training/planning/foundations';
 import { getTargetChanges, getWeekRecordRange } from '../training/week';
 
@@ -11,7 +17,10 @@ export const createProfileStore = ({ services, database, day }) => {
     const state = createStore(() => ({ profile: null, isDisclaimerSeen: false }));
 
     const load = async () => {
-        const [profile, disclaimerFlag] = await Promise.all([database.read(selectProfile), flags.getItem(DISCLAIMER_KEY)]);
+        const [profile, disclaimerFlag] = await Promise.all([
+            database.read(selectProfile),
+            flags.getItem(DISCLAIMER_KEY),
+        ]);
         state.setState({ profile, isDisclaimerSeen: disclaimerFlag !== null });
     };
 

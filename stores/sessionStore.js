@@ -49,7 +49,8 @@ export const createSessionStore = ({ services: { clock, createId }, database, ac
     const startSession = (energy, awayEquipment = null) =>
         enqueueAction(async () => {
             if (getSession()) return;
-            if ((await access.checkLevel()) !== 'active') throw new UserError('A subscription is needed to start a session.');
+            if ((await access.checkLevel()) !== 'active')
+                throw new UserError('A subscription is needed to start a session.');
 
             const started = await database.write(async (connection) => {
                 const now = clock.now();
@@ -67,8 +68,13 @@ export const createSessionStore = ({ services: { clock, createId }, database, ac
     /** Stores `changes` to one set. Ticking it starts the rest, and unticking it ends the rest. */
     const logSet = defineSessionAction(async (session, sessionExerciseId, setNo, changes) => {
         const target = findExercise(session, sessionExerciseId);
-        const changedSets = applySetChanges(target, setNo, changes).map((set) => ({ ...set, id: set.id ?? createId() }));
-        const exercises = session.exercises.map((exercise) => (exercise === target ? mergeSets(target, changedSets) : exercise));
+        const changedSets = applySetChanges(target, setNo, changes).map((set) => ({
+            ...set,
+            id: set.id ?? createId(),
+        }));
+        const exercises = session.exercises.map((exercise) =>
+            exercise === target ? mergeSets(target, changedSets) : exercise,
+        );
 
         let { timer } = session;
         if ('done' in changes) timer = changes.done ? createRestTimer(exercises, target.block, clock.now()) : null;
@@ -99,7 +105,10 @@ export const createSessionStore = ({ services: { clock, createId }, database, ac
 
         const replacementLastSets = await database.write(async (connection) => {
             await saveSession(connection, swapped);
-            const swap = { exerciseId: replaced.originalExerciseId ?? replaced.exerciseId, replacementId: prescription.exerciseId };
+            const swap = {
+                exerciseId: replaced.originalExerciseId ?? replaced.exerciseId,
+                replacementId: prescription.exerciseId,
+            };
             if (shouldRemember) await saveRememberedSwap(connection, swap);
             return readLastSets(connection, [prescription]);
         });
@@ -109,7 +118,8 @@ export const createSessionStore = ({ services: { clock, createId }, database, ac
     const createEndChanges = (status) => ({ status, endedAt: clock.now().toISOString(), timer: null });
 
     const finishSession = defineSessionAction(async (session) => {
-        if (!canFinishSession(session.exercises)) throw new UserError('Tick at least one set of a lift before you finish.');
+        if (!canFinishSession(session.exercises))
+            throw new UserError('Tick at least one set of a lift before you finish.');
         const changes = createEndChanges('completed');
         await database.write(async (connection) => {
             await updateSession(connection, session.id, changes);
@@ -128,7 +138,9 @@ export const createSessionStore = ({ services: { clock, createId }, database, ac
         load,
         startSession,
         logSet,
-        startSetTimer: defineSessionAction((session, seconds) => saveTimer(session, createSetTimer(seconds, clock.now()))),
+        startSetTimer: defineSessionAction((session, seconds) =>
+            saveTimer(session, createSetTimer(seconds, clock.now())),
+        ),
         extendRest: defineSessionAction((session) => saveTimer(session, session.timer && extendTimer(session.timer))),
         clearTimer: defineSessionAction((session) => saveTimer(session, null)),
         loadSwapOptions,

@@ -16,7 +16,9 @@ const markAllSetsDone = (sessionExercise) => ({
 // A load chosen in the summary answered the sets as they were, so an edit withdraws it.
 const updateExercise = (draft, sessionExerciseId, update) => ({
     ...draft,
-    exercises: draft.exercises.map((exercise) => (exercise.id === sessionExerciseId ? { ...update(exercise), chosenNextLoad: null } : exercise)),
+    exercises: draft.exercises.map((exercise) =>
+        exercise.id === sessionExerciseId ? { ...update(exercise), chosenNextLoad: null } : exercise,
+    ),
 });
 
 /** A completed session on the context's date, filled in with the lifts that she would have been given. */
