@@ -21,6 +21,9 @@ export const SECONDS_PER_REP = 3;
 
 export const DEFAULT_STEP_TARGET = 6000;
 
+/** A longer session was left open, so its elapsed time says nothing about the training. */
+export const MAX_SESSION_SECONDS = 4 * 3600;
+
 /** Lightest first. A band's rank is its index plus 1; `color` is a key of BAND_SWATCHES. */
 export const DEFAULT_BANDS = [
     { name: 'Yellow', color: 'yellow' },

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-const DOUBLE_TAP_MS = 300;
+export const DOUBLE_TAP_MS = 300;
 
 /**
  * Runs an async action and keeps its error for an ErrorNotice.

@@ -4,14 +4,15 @@ import { DONE_SETS_SQL, SCORE_SQL, UNLOADED_REPS_SQL, VOLUME_SQL } from './setMe
 const PAST_SESSION_SQL = "sessions.status IN ('completed', 'abandoned')";
 const NEWEST_FIRST_SQL = 'sessions.date DESC, sessions.startedAt DESC, sessions.rowid DESC';
 
-/** The latest `limit` past sessions, each with its set count and volume. */
+/** The latest `limit` past sessions, each with its set count and volume. An empty abandoned one is left out. */
 export const selectPastSessions = (connection, limit) =>
     selectRecords(
         connection,
         `SELECT id, date, energy, status, foundationsNumber, source, title,
             (SELECT count(*) FROM ${DONE_SETS_SQL} WHERE sessionId = sessions.id) AS setCount,
             (SELECT total(${VOLUME_SQL}) FROM ${DONE_SETS_SQL} WHERE sessionId = sessions.id) AS volumeKg
-         FROM sessions WHERE ${PAST_SESSION_SQL} ORDER BY ${NEWEST_FIRST_SQL} LIMIT ?`,
+         FROM sessions WHERE status = 'completed' OR (status = 'abandoned' AND setCount > 0)
+         ORDER BY ${NEWEST_FIRST_SQL} LIMIT ?`,
         [limit],
     );
 
@@ -62,22 +63,22 @@ export const hasLaterProgression = async (connection, exerciseId, session) => {
     return row !== null;
 };
 
-/** The best set of each lift in `session` that beats every earlier set. A first attempt beats nothing. */
-export const selectPersonalBests = (connection, session) =>
+/** The best set of each lift in a session that beats every earlier set. A first attempt beats nothing. */
+export const selectPersonalBests = (connection, sessionId) =>
     selectRecords(
         connection,
         `WITH best AS (
             SELECT exerciseId, loadType, measure, "order", setLogs.reps, load, seconds, max(${SCORE_SQL}) AS score
-            FROM ${DONE_SETS_SQL} WHERE sessionId = ? AND block = 'lift' GROUP BY exerciseId
+            FROM ${DONE_SETS_SQL} WHERE sessionId = ?1 AND block = 'lift' GROUP BY exerciseId
          )
          SELECT exerciseId, loadType, measure, reps, load, seconds FROM best
          WHERE score > (
             SELECT max(${SCORE_SQL}) FROM ${DONE_SETS_SQL} CROSS JOIN sessions ON sessions.id = sessionId
             WHERE exerciseId = best.exerciseId AND loadType = best.loadType AND measure = best.measure
-                AND (date, startedAt) < (?, ?)
+                AND (date, startedAt) < (SELECT date, startedAt FROM sessions WHERE id = ?1)
          )
          ORDER BY "order"`,
-        [session.id, session.date, session.startedAt],
+        [sessionId],
     );
 
 /** The latest `limit` sessions completed in the app, newest first, as a PlanningContext needs them. */

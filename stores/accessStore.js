@@ -33,11 +33,12 @@ export const createAccessStore = ({ services: { billing, flags, clock } }) => {
         await flags.setItem(ENTITLEMENT_KEY, JSON.stringify(entitlement));
     };
 
-    /** Applies the current time to the cached entitlement, and returns the access level. */
+    const getLevel = () => getAccessLevel(state.getState().entitlement, clock.now());
+
+    /** Publishes the level for the current time, and records a lapse. */
     const checkLevel = async () => {
         const { entitlement, level } = state.getState();
-        if (getAccessLevel(entitlement, clock.now()) !== level) await saveEntitlement(entitlement);
-        return state.getState().level;
+        if (getLevel() !== level) await saveEntitlement(entitlement);
     };
 
     const load = async () => {
@@ -57,13 +58,21 @@ export const createAccessStore = ({ services: { billing, flags, clock } }) => {
         }
     };
 
+    /** Also asks what she owns, so that the Paywall never sells to a subscriber. */
+    const loadPlans = async () => {
+        const [plans] = await Promise.all([requestBilling(() => billing.getPlans()), refreshEntitlement()]);
+        return plans;
+    };
+
     const buyPlan = (plan) => requestBilling(async () => saveStoreAnswer(await billing.buy(plan)));
 
+    /** Resolves to true once restored, and to undefined if she cancels the store's sign-in. */
     const restorePurchase = () =>
         requestBilling(async () => {
             const answer = await billing.restore();
             if (!answer) throw new UserError('No active subscription was found for this store account.');
             await saveStoreAnswer(answer);
+            return true;
         });
 
     const openManagement = () => {
@@ -74,9 +83,10 @@ export const createAccessStore = ({ services: { billing, flags, clock } }) => {
     return {
         state,
         load,
+        getLevel,
         checkLevel,
         refreshEntitlement,
-        loadPlans: () => requestBilling(() => billing.getPlans()),
+        loadPlans,
         buyPlan,
         restorePurchase,
         openManagement,

@@ -1,13 +1,7 @@
-import { CATALOGUE } from '../content/catalogue';
 import { selectPastSessions, selectPersonalBests, selectRecentSets, selectSessionTotals } from '../database/history';
-import { selectLiftStates } from '../database/liftStates';
-import { selectProfile } from '../database/profile';
-import { selectRememberedSwaps } from '../database/rememberedSwaps';
 import { deleteSession, saveSession, selectSession } from '../database/sessions';
-import { previewNextTime } from '../training/loads/nextTime';
 import { addDraftExercise, createDraft } from '../training/session/draft';
-import { canFinishSession, hasDoneSet } from '../training/session/sets';
-import { indexBy } from '../utils/arrays';
+import { canFinishSession } from '../training/session/sets';
 import { UserError } from '../utils/UserError';
 import { readPlanningContext } from './planningContext';
 import { reviseProgression } from './progressionWrites';
@@ -21,21 +15,6 @@ export const createHistoryStore = ({ services: { createId }, database, day }) =>
         database.read(async (connection) => {
             const session = await selectSession(connection, sessionId);
             return session && { session, totals: await selectSessionTotals(connection, sessionId) };
-        });
-
-    /** For each done lift of `session`, what the next Steady session will ask. */
-    const loadNextTime = (session) =>
-        database.read(async (connection) => {
-            const profile = await selectProfile(connection);
-            const liftStates = indexBy(await selectLiftStates(connection), 'exerciseId');
-            const rememberedSwaps = indexBy(await selectRememberedSwaps(connection), 'exerciseId');
-            return session.exercises
-                .filter((exercise) => hasDoneSet(exercise) && liftStates.has(exercise.exerciseId))
-                .map(({ id, exerciseId }) => ({
-                    ...previewNextTime(liftStates.get(exerciseId), profile, CATALOGUE),
-                    sessionExerciseId: id,
-                    replacement: CATALOGUE.exercisesById.get(rememberedSwaps.get(exerciseId)?.replacementId) ?? null,
-                }));
         });
 
     const writeRevisedSession = async (connection, session, savedExercises) => {
@@ -78,9 +57,8 @@ export const createHistoryStore = ({ services: { createId }, database, day }) =>
 
     return {
         loadSession,
-        loadNextTime,
         loadPastSessions: (limit) => database.read((connection) => selectPastSessions(connection, limit)),
-        loadPersonalBests: (session) => database.read((connection) => selectPersonalBests(connection, session)),
+        loadPersonalBests: (sessionId) => database.read((connection) => selectPersonalBests(connection, sessionId)),
         loadRecentSets: (exerciseId, sessionLimit) =>
             database.read((connection) => selectRecentSets(connection, exerciseId, sessionLimit)),
         chooseNextLoad,

@@ -12,9 +12,23 @@ import { getTargetChanges, getWeekRecordRange } from '../training/week';
 
 const DISCLAIMER_KEY = 'oakrise:disclaimerSeen';
 
+// Equipment and experience have no default: she must answer them.
+const DEFAULT_ANSWERS = {
+    equipment: [],
+    experience: null,
+    sessionsPerWeek: 3,
+    jointFlags: [],
+    impact: 'standard',
+    stepTarget: DEFAULT_STEP_TARGET,
+    stepSync: false,
+    ownedWeights: null,
+    bands: null,
+};
+
 export const createProfileStore = ({ services, database, day }) => {
     const { flags, clock, createId, system } = services;
-    const state = createStore(() => ({ profile: null, isDisclaimerSeen: false }));
+    const defaultAnswers = { ...DEFAULT_ANSWERS, units: system.getDefaultUnits() };
+    const state = createStore(() => ({ profile: null, isDisclaimerSeen: false, onboardingAnswers: defaultAnswers }));
 
     const load = async () => {
         const [profile, disclaimerFlag] = await Promise.all([
@@ -29,23 +43,12 @@ export const createProfileStore = ({ services, database, day }) => {
         state.setState({ isDisclaimerSeen: true });
     };
 
-    /** What Onboarding starts from. Equipment and experience have no default: she must answer them. */
-    const getDefaultAnswers = () => ({
-        equipment: [],
-        experience: null,
-        sessionsPerWeek: 3,
-        jointFlags: [],
-        impact: 'standard',
-        stepTarget: DEFAULT_STEP_TARGET,
-        stepSync: false,
-        units: system.getDefaultUnits(),
-        ownedWeights: null,
-        bands: null,
-    });
+    const changeOnboardingAnswers = (changes) =>
+        state.setState(({ onboardingAnswers }) => ({ onboardingAnswers: { ...onboardingAnswers, ...changes } }));
 
     const createProfile = async (answers) => {
         const profile = {
-            ...getDefaultAnswers(),
+            ...defaultAnswers,
             ...answers,
             id: createId(),
             track: getTrackForExperience(answers.experience),
@@ -55,7 +58,7 @@ export const createProfileStore = ({ services, database, day }) => {
             benchmarkOfferDismissedOn: null,
         };
         await database.write((connection) => insertProfile(connection, profile));
-        state.setState({ profile });
+        state.setState({ profile, onboardingAnswers: defaultAnswers });
     };
 
     const saveChanges = async (changes) => {
@@ -82,7 +85,7 @@ export const createProfileStore = ({ services, database, day }) => {
         getProfile: () => state.getState().profile,
         acceptDisclaimer,
         clearDisclaimer: () => flags.removeItem(DISCLAIMER_KEY),
-        getDefaultAnswers,
+        changeOnboardingAnswers,
         createProfile,
         saveChanges,
     };

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { selectRecentSets } from '../database/history';
 import { saveRememberedSwap } from '../database/rememberedSwaps';
 import { saveSession, selectActiveSession, updateSession, upsertSetLog } from '../database/sessions';
-import { applySessionEquipment } from '../training/planning/equipment';
+import { applyAwayEquipment } from '../training/planning/equipment';
 import { buildSessionPlan } from '../training/planning/sessionPlan';
 import { createSession } from '../training/session/creation';
 import { applySetChanges, canFinishSession, mergeSets } from '../training/session/sets';
@@ -45,24 +45,26 @@ export const createSessionStore = ({ services: { clock, createId }, database, ac
         state.setState(loaded);
     };
 
-    /** `awayEquipment` replaces her own equipment for this session only. */
+    /** Returns the active session, starting one if needed. `awayEquipment` replaces her own for this session only. */
     const startSession = (energy, awayEquipment = null) =>
         enqueueAction(async () => {
-            if (getSession()) return;
-            if ((await access.checkLevel()) !== 'active')
-                throw new UserError('A subscription is needed to start a session.');
+            if (getSession()) return getSession();
+            if (access.getLevel() !== 'active') throw new UserError('A subscription is needed to start a session.');
 
             const started = await database.write(async (connection) => {
                 const now = clock.now();
-                const context = await readPlanningContext(connection, toDateKey(now));
+                const context = applyAwayEquipment(
+                    await readPlanningContext(connection, toDateKey(now)),
+                    awayEquipment,
+                );
+                const plan = buildSessionPlan(context, energy);
                 const isAway = awayEquipment !== null;
-                const profile = applySessionEquipment(context.profile, { equipment: awayEquipment, isAway });
-                const plan = buildSessionPlan({ ...context, profile }, energy);
-                const session = createSession({ plan, energy, profile, isAway, now, createId });
+                const session = createSession({ plan, energy, profile: context.profile, isAway, now, createId });
                 await saveSession(connection, session);
                 return { session, lastSets: await readLastSets(connection, session.exercises) };
             });
             state.setState(started);
+            return started.session;
         });
 
     /** Stores `changes` to one set. Ticking it starts the rest, and unticking it ends the rest. */
@@ -97,22 +99,27 @@ export const createSessionStore = ({ services: { clock, createId }, database, ac
         return listSwapOptions(session, sessionExercise, context);
     };
 
-    /** `prescription` is one of the options from loadSwapOptions. */
+    /** `prescription` is one of the options from loadSwapOptions. Returns the id of the new session exercise. */
     const swapExercise = defineSessionAction(async (session, sessionExerciseId, prescription, shouldRemember) => {
-        const replaced = findExercise(session, sessionExerciseId);
-        if (!replaced || replaced.isSwappedOut) return;
-        const swapped = { ...session, exercises: applySwap(session.exercises, replaced, prescription, createId()) };
+        const replacementId = createId();
+        const exercises = applySwap(
+            session.exercises,
+            findExercise(session, sessionExerciseId),
+            prescription,
+            replacementId,
+        );
+        const swapped = { ...session, exercises };
+        const { originalExerciseId, exerciseId } = findExercise(swapped, replacementId);
 
-        const replacementLastSets = await database.write(async (connection) => {
+        const newLastSets = await database.write(async (connection) => {
             await saveSession(connection, swapped);
-            const swap = {
-                exerciseId: replaced.originalExerciseId ?? replaced.exerciseId,
-                replacementId: prescription.exerciseId,
-            };
-            if (shouldRemember) await saveRememberedSwap(connection, swap);
+            if (shouldRemember) {
+                await saveRememberedSwap(connection, { exerciseId: originalExerciseId, replacementId: exerciseId });
+            }
             return readLastSets(connection, [prescription]);
         });
-        state.setState(({ lastSets }) => ({ session: swapped, lastSets: { ...lastSets, ...replacementLastSets } }));
+        state.setState(({ lastSets }) => ({ session: swapped, lastSets: { ...lastSets, ...newLastSets } }));
+        return replacementId;
     });
 
     const createEndChanges = (status) => ({ status, endedAt: clock.now().toISOString(), timer: null });
@@ -136,6 +143,7 @@ export const createSessionStore = ({ services: { clock, createId }, database, ac
     return {
         state,
         load,
+        getSession,
         startSession,
         logSet,
         startSetTimer: defineSessionAction((session, seconds) =>

@@ -10,6 +10,7 @@ const SYNC_DAY_COUNT = 14;
 export const createStepStore = ({ services: { steps }, database, day, profile }) => {
     /** `syncProblem` is the StepAccess value that last switched sync off, or null. */
     const state = createStore(() => ({ syncProblem: null }));
+    const syncedDayMessage = `This day comes from ${steps.storeName}, so it cannot be changed by hand.`;
 
     const saveSyncedDays = (days) =>
         database.write(async (connection) => {
@@ -49,14 +50,12 @@ export const createStepStore = ({ services: { steps }, database, day, profile })
         database.write(async (connection) => {
             const [storedDay] = await selectStepDays(connection, { from: date, to: date });
             if (!storedDay) day.assertNotFuture(date);
-            if (storedDay?.source === 'sync') {
-                throw new UserError(`This day comes from ${steps.storeName}, so it can only be changed there.`);
-            }
+            if (storedDay?.source === 'sync') throw new UserError(syncedDayMessage);
             if (stepCount === null) await deleteStepDay(connection, date);
             else await upsertStepDay(connection, { date, steps: stepCount, source: 'manual' });
         });
 
     const loadStepDays = (range) => database.read((connection) => selectStepDays(connection, range));
 
-    return { state, syncSteps, requestAccess, setSyncEnabled, saveManualSteps, loadStepDays };
+    return { state, syncedDayMessage, syncSteps, requestAccess, setSyncEnabled, saveManualSteps, loadStepDays };
 };

@@ -8,3 +8,6 @@ export const indexBy = (items, field) => new Map(items.map((item) => [item[field
 
 export const toggleItem = (items, item) =>
     items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+
+/** Turns `{ value: label }` into the options of a ChipGroup. */
+export const toOptions = (labels) => Object.entries(labels).map(([value, label]) => ({ value, label }));

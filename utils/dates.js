@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
@@ -13,6 +14,10 @@ export const toDateKey = (instant) => formatISO(instant, { representation: 'date
 export const isDateKey = (text) => /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
 
 export const shiftDate = (dateKey, dayCount) => toDateKey(addDays(parseISO(dateKey), dayCount));
+
+export const shiftMonth = (dateKey, monthCount) => toDateKey(addMonths(parseISO(dateKey), monthCount));
+
+export const getMonthStart = (dateKey) => `${dateKey.slice(0, 7)}-01`;
 
 export const countDaysBetween = (fromKey, toKey) => differenceInCalendarDays(parseISO(toKey), parseISO(fromKey));
 

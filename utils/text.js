@@ -23,3 +23,5 @@ export const formatDuration = (totalSeconds) => {
 };
 
 export const countCodePoints = (text) => Array.from(text).length;
+
+export const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);

@@ -5,7 +5,16 @@ import Text from '../base/Text';
 import Touchable from '../base/Touchable';
 
 /** One choice. `background` is its unchecked color; `isTile` squares it and lets it share its row's width. */
-const Chip = ({ label, isChecked, role = 'radio', tone = 'accent', background = 'well', isTile, ...props }) => {
+const Chip = ({
+    label,
+    leading,
+    isChecked,
+    role = 'radio',
+    tone = 'accent',
+    background = 'well',
+    isTile,
+    ...props
+}) => {
     const { colors, isLargeText } = useTheme();
     return (
         <Touchable
@@ -19,6 +28,7 @@ const Chip = ({ label, isChecked, role = 'radio', tone = 'accent', background = 
             ]}
             {...props}
         >
+            {leading}
             <Text variant="strong" color={isChecked ? 'onFill' : 'ink'} isCentered>
                 {label}
             </Text>
@@ -27,7 +37,15 @@ const Chip = ({ label, isChecked, role = 'radio', tone = 'accent', background = 
 };
 
 const styles = StyleSheet.create({
-    chip: { maxWidth: '100%', justifyContent: 'center', paddingHorizontal: SPACE.l, borderRadius: TOUCH_SIZE / 2 },
+    chip: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACE.s,
+        maxWidth: '100%',
+        justifyContent: 'center',
+        paddingHorizontal: SPACE.l,
+        borderRadius: TOUCH_SIZE / 2,
+    },
     tile: { flexGrow: 1, paddingHorizontal: SPACE.xs, borderRadius: CORNER.tile },
     equalWidth: { flexBasis: 0 },
 });

@@ -3,7 +3,7 @@ import Chip from './Chip';
 
 /**
  * A single choice among chips, which wrap when they don't fit.
- * @param {{options: {value: unknown, label: string, accessibleName?: string}[]}} props
+ * @param {{options: {value: unknown, label: string, accessibleName?: string, leading?: JSX.Element}[]}} props
  */
 const ChipGroup = ({ label, options, value, onChange, gap = 's', style, ...chipProps }) => (
     <Row role="radiogroup" aria-label={label} gap={gap} isWrapping style={style}>
@@ -11,6 +11,7 @@ const ChipGroup = ({ label, options, value, onChange, gap = 's', style, ...chipP
             <Chip
                 key={String(option.value)}
                 label={option.label}
+                leading={option.leading}
                 aria-label={option.accessibleName}
                 isChecked={option.value === value}
                 onPress={() => onChange(option.value)}

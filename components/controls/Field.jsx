@@ -1,5 +1,5 @@
 import Text from '../base/Text';
-import Announcement from '../feedback/Announcement';
+import FieldError from '../feedback/FieldError';
 import Column from '../layout/Column';
 
 /** A visible label above a control, and its error message under it. */
@@ -7,7 +7,7 @@ const Field = ({ label, error, children }) => (
     <Column gap="xs">
         <Text variant="strong">{label}</Text>
         {children}
-        {error ? <Announcement role="alert" variant="small" color="danger" message={error} /> : null}
+        <FieldError message={error} />
     </Column>
 );
 

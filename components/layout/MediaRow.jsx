@@ -5,7 +5,7 @@ import Column from './Column';
 import Row from './Row';
 
 /** A title and its detail between a decorative `leading` element and an icon. Large text gets the leading's room. */
-const MediaRow = ({ leading, title, titleColor, detail, trailingIcon, children }) => {
+const MediaRow = ({ leading, title, titleColor, detail, trailingIcon, trailingColor = 'inkSoft', children }) => {
     const { isLargeText } = useTheme();
     return (
         <Row>
@@ -21,7 +21,7 @@ const MediaRow = ({ leading, title, titleColor, detail, trailingIcon, children }
                 ) : null}
                 {children}
             </Column>
-            {trailingIcon && <Icon name={trailingIcon} size={20} color="inkSoft" />}
+            {trailingIcon && <Icon name={trailingIcon} color={trailingColor} />}
         </Row>
     );
 };

@@ -1,8 +1,8 @@
-import { useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import ScreenFrame, { useBottomClearance } from './ScreenFrame';
 import ScreenHeader from './ScreenHeader';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 /** The props that every screen's scroll view or list takes. */
 export const useScrollProps = ({ hasTabBar, hasFooter }) => {
@@ -21,14 +21,12 @@ export const useScrollProps = ({ hasTabBar, hasFooter }) => {
     };
 };
 
-/** A scrolling screen. `isEndPinned` keeps the last field and its button in view when the keyboard takes room. */
-const Screen = ({ overline, title, action, onBack, topBar, footer, hasTabBar, isEndPinned, children }) => {
-    const scrollRef = useRef(null);
+const Screen = ({ overline, title, action, onBack, topBar, footer, hasTabBar, children }) => {
+    const inputScrollProps = useFocusedInputScroll();
     const scrollProps = useScrollProps({ hasTabBar, hasFooter: Boolean(footer) });
-    const pinEnd = () => isEndPinned && scrollRef.current.scrollToEnd({ animated: false });
     return (
         <ScreenFrame onBack={onBack} topBar={topBar} footer={footer}>
-            <ScrollView ref={scrollRef} onLayout={pinEnd} onContentSizeChange={pinEnd} {...scrollProps}>
+            <ScrollView {...scrollProps} {...inputScrollProps}>
                 {title && <ScreenHeader overline={overline} title={title} action={action} />}
                 {children}
             </ScrollView>

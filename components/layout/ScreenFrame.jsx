@@ -28,10 +28,10 @@ const ScreenFrame = ({ onBack, topBar, footer, children }) => {
     );
 };
 
-const makeStyles = ({ colors, space }) =>
+const makeStyles = ({ colors, space, touch }) =>
     StyleSheet.create({
         frame: { flex: 1, backgroundColor: colors.canvas },
-        topBar: { paddingHorizontal: space.l, paddingTop: space.s, paddingBottom: space.xs },
+        topBar: { minHeight: touch, paddingHorizontal: space.l, marginTop: space.s, marginBottom: space.xs },
         footer: { paddingHorizontal: space.l, paddingTop: space.s, gap: space.s },
     });
 

@@ -1,4 +1,5 @@
 import { findVariant } from '../planning/eligibility';
+import { hasDoneSet } from '../session/sets';
 import { findRungAbove, getLadder } from './ladder';
 import { getSteadyLoad } from './liftState';
 
@@ -19,17 +20,28 @@ const findOffer = ({ state, exercise, load, profile, catalogue }) => {
     return harder && { type: 'harder', exercise: harder };
 };
 
-/** What the next Steady session prescribes for `state`, with the Offer made at either end of the ladder. */
-export const previewNextTime = (state, profile, catalogue) => {
-    const exercise = catalogue.exercisesById.get(state.exerciseId);
-    const load = getSteadyLoad(state, exercise, profile);
-    return {
-        exercise,
-        loadType: exercise.loadType,
-        measure: exercise.measure,
-        load,
-        reps: state.reps,
-        reason: state.reason,
-        offer: findOffer({ state, exercise, load, profile, catalogue }),
-    };
-};
+/**
+ * For each done lift of a finished session: what the next Steady session prescribes, the Offer made at either end
+ * of the ladder, and the exercise that she has chosen to replace it.
+ * @param {import('../planning/sessionPlan').PlanningContext} context
+ */
+export const listNextTime = (session, { catalogue, profile, liftStates, rememberedSwaps }) =>
+    session.exercises
+        .filter((sessionExercise) => hasDoneSet(sessionExercise) && liftStates.has(sessionExercise.exerciseId))
+        .map(({ id, exerciseId, originalExerciseId }) => {
+            const plannedId = originalExerciseId ?? exerciseId;
+            const replacementId = rememberedSwaps.get(plannedId)?.replacementId ?? exerciseId;
+            const state = liftStates.get(exerciseId);
+            const exercise = catalogue.exercisesById.get(exerciseId);
+            const load = getSteadyLoad(state, exercise, profile);
+            return {
+                sessionExerciseId: id,
+                plannedId,
+                exercise,
+                load,
+                reps: state.reps,
+                reason: state.reason,
+                offer: findOffer({ state, exercise, load, profile, catalogue }),
+                replacement: replacementId === exerciseId ? null : catalogue.exercisesById.get(replacementId),
+            };
+        });

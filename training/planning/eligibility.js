@@ -2,6 +2,10 @@ import { JOINTS } from '../../constants/domain';
 
 export const matchesEquipment = (item, equipment) => item.equipment.some((type) => equipment.includes(type));
 
+/** The least equipment that an exercise needs. */
+export const getRequiredEquipment = ({ equipment }) =>
+    ['none', 'dumbbells', 'bands', 'gym'].find((type) => equipment.includes(type));
+
 export const isEligible = (exercise, { equipment, jointFlags }) =>
     matchesEquipment(exercise, equipment) && !exercise.jointStress.some((joint) => jointFlags.includes(joint));
 

@@ -14,3 +14,9 @@ export const applySessionEquipment = (profile, { equipment, isAway }) => ({
     equipment: equipment ?? profile.equipment,
     ownedWeights: isAway ? null : profile.ownedWeights,
 });
+
+/** The PlanningContext for a session on `awayEquipment`, or on her own kit when that is null. */
+export const applyAwayEquipment = (context, awayEquipment) => ({
+    ...context,
+    profile: applySessionEquipment(context.profile, { equipment: awayEquipment, isAway: awayEquipment !== null }),
+});

@@ -15,5 +15,9 @@ export const getNextFoundationsNumber = (completedCount) => {
 export const isMainTrackOffered = ({ profile, foundationsCount }) =>
     profile.track === 'foundations' && foundationsCount >= SESSION_COUNT;
 
+/** A repeated session doesn't open with its lesson again. */
+export const hasNewLesson = ({ profile, foundationsCount }) =>
+    profile.track === 'foundations' && foundationsCount < SESSION_COUNT;
+
 export const findLesson = (catalogue, foundationsNumber, equipment) =>
     catalogue.foundations[foundationsNumber - 1].lessons.find((lesson) => matchesEquipment(lesson, equipment));

@@ -1,0 +1,76 @@
+import { useCallback } from 'react';
+import IconBadge from '../../components/base/IconBadge';
+import IconButton from '../../components/controls/IconButton';
+import QueryResult from '../../components/feedback/QueryResult';
+import Card from '../../components/layout/Card';
+import LinkCard from '../../components/layout/LinkCard';
+import Screen from '../../components/layout/Screen';
+import DayMarks from '../../components/calendar/DayMarks';
+import WeekOverview from '../../components/calendar/WeekOverview';
+import { useServices } from '../../context/ServicesContext';
+import { useStores, useToday } from '../../context/StoresContext';
+import { useQuery } from '../../context/useQuery';
+import { getWeekHeadline } from '../../training/week';
+import { formatLongDate } from '../../utils/dates';
+import { useSubscriberNavigation } from '../access/useSubscriberNavigation';
+import SessionEntry from '../planning/SessionEntry';
+import StepsCard from '../steps/StepsCard';
+
+const getGreeting = (hour) => {
+    if (hour < 12) return 'Good morning';
+    return hour < 18 ? 'Good afternoon' : 'Good evening';
+};
+
+const HomeScreen = ({ navigation }) => {
+    const { clock } = useServices();
+    const { plan, steps, checkIns } = useStores();
+    const today = useToday();
+    const navigateAsSubscriber = useSubscriberNavigation();
+
+    const query = useQuery(
+        useCallback(async () => {
+            const [week, context, [stepDay], checkIn] = await Promise.all([
+                plan.loadWeek(today),
+                plan.loadContext(today),
+                steps.loadStepDays({ from: today, to: today }),
+                checkIns.loadCheckIn(today),
+            ]);
+            return { week, context, stepDay, checkIn };
+        }, [plan, steps, checkIns, today]),
+    );
+
+    return (
+        <Screen
+            hasTabBar
+            overline={formatLongDate(today)}
+            title={getGreeting(clock.now().getHours())}
+            action={
+                <IconButton icon="settings-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
+            }
+        >
+            <QueryResult query={query} placeholderHeight={340}>
+                {({ week, context, stepDay, checkIn }) => (
+                    <>
+                        <Card>
+                            <WeekOverview week={week} headline={getWeekHeadline(week)} />
+                            <DayMarks days={week.days} today={today} />
+                            <SessionEntry context={context} />
+                        </Card>
+                        <StepsCard stepDay={stepDay} onPress={() => navigateAsSubscriber('Steps')} />
+                        {!checkIn && (
+                            <LinkCard
+                                background="plumWash"
+                                leading={<IconBadge icon="sunny" tone="plum" isFilled />}
+                                title="How are you today?"
+                                detail="A check-in takes a moment"
+                                onPress={() => navigateAsSubscriber('CheckIn')}
+                            />
+                        )}
+                    </>
+                )}
+            </QueryResult>
+        </Screen>
+    );
+};
+
+export default HomeScreen;

@@ -1,0 +1,23 @@
+import { useRef } from 'react';
+import { TextInput } from 'react-native';
+import { SPACE } from '../../constants/theme';
+
+// Leaves the field's label visible above it.
+const LABEL_CLEARANCE = SPACE.xxl;
+
+/** Props for a ScrollView that brings the focused input to its top when the keyboard shrinks it. */
+export const useFocusedInputScroll = () => {
+    const scrollRef = useRef(null);
+    const heightRef = useRef(0);
+
+    const onLayout = ({ nativeEvent: { layout } }) => {
+        const hasShrunk = layout.height < heightRef.current;
+        heightRef.current = layout.height;
+        if (!hasShrunk) return;
+        TextInput.State.currentlyFocusedInput()?.measureLayout(scrollRef.current.getInnerViewRef(), (x, y) =>
+            scrollRef.current?.scrollTo({ y: Math.max(0, y - LABEL_CLEARANCE), animated: false }),
+        );
+    };
+
+    return { ref: scrollRef, onLayout };
+};
