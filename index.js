@@ -9,6 +9,7 @@ import { createId } from './device/ids';
 import { createPlatformServices } from './device/platformServices';
 import { createReminders } from './device/reminders';
 import { system } from './device/system';
+import TimePicker from './device/TimePicker';
 
 /** @type {import('./services/services').Services} */
 const services = {
@@ -20,6 +21,7 @@ const services = {
     clock,
     createId,
     feedback,
+    TimePicker,
     // Skia is linked into the native binary and needs no loading.
     prepareCharts: async () => {},
 };

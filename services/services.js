@@ -11,6 +11,7 @@
  * @property {Feedback} feedback
  * @property {() => Promise<object>} openConnection Opens the SQLite connection, unconfigured and unmigrated.
  * @property {() => string} createId Returns a random UUID.
+ * @property {Function} TimePicker A component with the props `time` (`HH:mm`), `onChange(time)` and `onClose()`.
  * @property {() => Promise<void>} prepareCharts Must resolve before Skia is imported.
  *
  * @typedef {object} System

@@ -3,7 +3,7 @@ import { BillingError } from '../services/billing';
 import { getAccessLevel, mergeStoreAnswer } from '../training/access';
 import { UserError } from '../utils/UserError';
 
-const ENTITLEMENT_KEY = 'oakrise:entitlement';
+export const ENTITLEMENT_KEY = 'oakrise:entitlement';
 
 const BILLING_MESSAGES = {
     unreachable: 'The store could not be reached. Check your connection and try again.',

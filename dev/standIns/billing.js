@@ -38,7 +38,10 @@ export const createBillingStandIn = ({ storage, clock, getSettings }) => {
         const checkedAt = now.toISOString();
         if (!purchase) return { active: false, plan: null, expiresAt: null, checkedAt };
         const { plan, expiresAt } = purchase;
-        return { active: isAfter(parseISO(expiresAt), now), plan, expiresAt, checkedAt };
+        const active = !purchase.hasExpired && isAfter(parseISO(expiresAt), now);
+        // A real store keeps its own time, so setting the phone's clock back does not revive a purchase.
+        if (!active) await savePurchase({ plan, expiresAt, hasExpired: true });
+        return { active, plan, expiresAt, checkedAt };
     };
 
     const getActiveEntitlement = async () => {

@@ -1,0 +1,23 @@
+const { defineConfig } = require('@playwright/test');
+const { getLaunchOptions } = require('./dev/node/chromium');
+
+const port = Number(process.env.TEST_PORT ?? 8099);
+
+module.exports = defineConfig({
+    testDir: 'test/browser',
+    fullyParallel: true,
+    workers: '100%',
+    timeout: 120000,
+    expect: { timeout: 20000 },
+    reporter: 'list',
+    webServer: { command: `node scripts/serve.mjs --port ${port}`, port },
+    use: {
+        baseURL: `http://localhost:${port}`,
+        viewport: { width: 390, height: 844 },
+        timezoneId: 'Europe/London',
+        locale: 'en-GB',
+        actionTimeout: 30000,
+        contextOptions: { reducedMotion: 'reduce' },
+        launchOptions: getLaunchOptions(),
+    },
+});
