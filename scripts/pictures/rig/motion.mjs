@@ -13,8 +13,8 @@ const easeInOut = (time) => interpolateNumber(time, (1 - Math.cos(Math.PI * time
  */
 const MOTION_PHASES = {
     lift: [
-        { frameCount: 16, delayMs: 75, pauseMs: 600, applyEasing: easeInOut },
-        { frameCount: 16, delayMs: 75, pauseMs: 450, applyEasing: easeInOut },
+        { frameCount: 14, delayMs: 85, pauseMs: 600, applyEasing: easeInOut },
+        { frameCount: 14, delayMs: 85, pauseMs: 450, applyEasing: easeInOut },
     ],
     balance: [
         { frameCount: 10, delayMs: 110, pauseMs: 600, applyEasing: easeInOut },
