@@ -42,9 +42,12 @@ export const formatSet = (set, { loadType, measure }, profile) => {
 /** "3 × 8–10 at 10 kg each hand" or "3 × 30 s each side, bodyweight" */
 export const formatPrescription = (prescription, exercise, profile) => {
     const { targetSets, reps, targetReps, targetLoad, loadType, measure } = prescription;
+    const sideText = exercise.isPerSide ? ' each side' : '';
+    if (exercise.block !== 'lift' && targetSets === 1) return formatAmount({ reps }, measure) + sideText;
+
     const repCounts = reps < targetReps ? [reps, targetReps] : [reps];
     const amounts = repCounts.map((repCount) => getSetAmount({ reps: repCount }, measure)).join('–');
-    const dose = `${targetSets} × ${amounts}${getAmountSuffix(measure)}${exercise.isPerSide ? ' each side' : ''}`;
+    const dose = `${targetSets} × ${amounts}${getAmountSuffix(measure)}${sideText}`;
 
     if (loadType === 'bodyweight') return exercise.block === 'lift' ? `${dose}, bodyweight` : dose;
     const load = formatLoad(targetLoad, loadType, profile);

@@ -2,13 +2,13 @@ import { Fragment, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
-import { MOTION_MS } from '../../constants/theme';
+import { MOTION_MS, SPACE } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { buildArcPath } from '../../utils/arcs';
 import { createRange } from '../../utils/arrays';
 import Text from '../base/Text';
 
-const SIZE = 144;
+const SIZE = 148;
 const THICKNESS = 13;
 const GAP_ANGLE = 18;
 const CIRCLE = { center: SIZE / 2, radius: (SIZE - THICKNESS) / 2 };
@@ -83,7 +83,7 @@ const WeekRing = ({ week: { credit, sessionCount, target, met } }) => {
 
 const styles = StyleSheet.create({
     container: { alignItems: 'center' },
-    ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+    ring: { width: SIZE, height: SIZE, paddingBottom: SPACE.m, alignItems: 'center', justifyContent: 'center' },
     drawing: { position: 'absolute' },
 });
 

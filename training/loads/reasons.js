@@ -11,7 +11,7 @@ const buildReasonTexts = ({ loadType, measure }) => {
     const isBodyweight = loadType === 'bodyweight';
     const weight = loadType === 'band' ? 'band' : 'weight';
     return {
-        firstTime: isBodyweight ? null : `A starting ${weight}. Tap it to change it if it feels wrong.`,
+        firstTime: isBodyweight ? null : `A starting ${weight}. Tap it below to change it.`,
         imported: 'Picked up from the history that you imported.',
         welcomeBack: 'Welcome back. This eases you in.',
         lowEnergy: `A lighter ${weight}, to match your energy.`,
