@@ -52,11 +52,15 @@ export const selectRecentSets = async (connection, exerciseId, sessionLimit) => 
     );
 };
 
-/** Whether a completed session after `session` ran a progression step for the exercise. */
+/**
+ * Whether a completed session that started after `session` ran a progression step for the exercise.
+ * After travelling west, a later session can carry the previous date.
+ */
 export const hasLaterProgression = async (connection, exerciseId, session) => {
     const row = await connection.getFirstAsync(
-        `${buildPastOccurrencesSql('1')} AND status = 'completed' AND source IN ('app', 'manual') AND date >= ?2
-            AND (date, startedAt, sessions.rowid) > (SELECT date, startedAt, rowid FROM sessions WHERE id = ?3)
+        `${buildPastOccurrencesSql('1')} AND status = 'completed' AND source IN ('app', 'manual')
+            AND date >= date(?2, '-1 day')
+            AND (startedAt, sessions.rowid) > (SELECT startedAt, rowid FROM sessions WHERE id = ?3)
          LIMIT 1`,
         [exerciseId, session.date, session.id],
     );

@@ -25,7 +25,6 @@ const saveNextState = (connection, { sessionExercise, session, profile }) => {
 export const applyProgression = async (connection, session) => {
     const profile = await selectProfile(connection);
     for (const [exerciseId, sessionExercise] of indexDoneLifts(session.exercises)) {
-        if (await hasLaterProgression(connection, exerciseId, session)) continue;
         await saveNextState(connection, { sessionExercise, session, profile });
     }
 };

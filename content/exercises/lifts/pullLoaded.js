@@ -64,7 +64,7 @@ export const LOADED_PULL_EXERCISES = [
         steps: [
             'Knot a roomy loop in each end of a long band.',
             'Fix its middle at waist height with a door anchor, on a locked door that opens away from you. Tug to test the anchor and knots.',
-            'Slide a loop over each sleeve to just below your elbow. Face the door and step back until the band is taut.',
+            'Slide a loop over each forearm to just below your elbow. Face the door and step back until the band is taut.',
             'With your elbows bent and hands relaxed, draw your elbows back to your sides.',
             'Squeeze your shoulder blades together, then let your elbows travel slowly forward.',
         ],
