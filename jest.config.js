@@ -6,6 +6,7 @@ const babelOptions = {
 
 module.exports = {
     testMatch: ['<rootDir>/test/**/*.test.js'],
+    testPathIgnorePatterns: process.env.TZ === 'America/Los_Angeles' ? [] : ['losAngeles'],
     testTimeout: 60000,
     transform: { '\\.m?[jt]sx?$': ['babel-jest', babelOptions] },
     transformIgnorePatterns: ['/node_modules/(?!(@?react-native|@?expo|uuid))'],

@@ -24,6 +24,7 @@ export const createAppDriver = (page) => {
         getButton,
         getTitle,
         getTick,
+        getSheet: () => page.getByRole('dialog'),
         getRing: () => page.getByRole('img', { name: /of \d sessions/ }),
         pressButton: (name) => getButton(name).click(),
         chooseRadio: (name) => page.getByRole('radio', { name }).click(),
@@ -53,6 +54,11 @@ export const createAppDriver = (page) => {
 
         /** Two taps at one point within 100 ms, whatever the first one does to the screen. */
         doubleTap: (locator) => locator.dblclick({ delay: 25 }),
+
+        async pickFile(buttonName, text) {
+            const [chooser] = await Promise.all([page.waitForEvent('filechooser'), this.pressButton(buttonName)]);
+            await chooser.setFiles({ name: 'picked.txt', mimeType: 'text/plain', buffer: Buffer.from(text) });
+        },
 
         async startSession(energy = 'Steady') {
             await this.pressButton('Start session');
