@@ -1,5 +1,6 @@
 import { openDatabase } from '../database/database';
 import { createAccessStore } from './accessStore';
+import { createBenchmarkStore } from './benchmarkStore';
 import { createCheckInStore } from './checkInStore';
 import { createDataStore } from './dataStore';
 import { createDayStore } from './dayStore';
@@ -25,6 +26,7 @@ export const openStores = async (services) => {
     const reminders = createReminderStore({ services, profile });
     const steps = createStepStore({ services, database, day, profile });
     const checkIns = createCheckInStore({ services, database, day });
+    const benchmarks = createBenchmarkStore({ services, database, day, profile });
     const plan = createPlanStore({ database });
     const session = createSessionStore({ services, database, access });
     const history = createHistoryStore({ services, database, day });
@@ -40,6 +42,7 @@ export const openStores = async (services) => {
         reminders,
         steps,
         checkIns,
+        benchmarks,
         plan,
         session,
         history,

@@ -33,6 +33,8 @@ export const ROUTES_BY_STAGE = {
         PastSession: () => require('../history/PastSessionScreen').default,
         EditSession: () => require('../history/EditSessionScreen').default,
         CheckInHistory: () => require('../checkIn/CheckInHistoryScreen').default,
+        Benchmark: () => require('../benchmarks/BenchmarkScreen').default,
+        BenchmarkTest: () => require('../benchmarks/BenchmarkTestScreen').default,
         Article: () => require('../learn/ArticleScreen').default,
         ...SETTINGS_ROUTES,
         ...DOCUMENT_ROUTES,
