@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FONT_FILES } from '../constants/fonts';
 import { ServicesContext } from '../context/ServicesContext';
 import { StoresContext } from '../context/StoresContext';
+import { TapShieldProvider } from '../context/TapShieldContext';
 import { ThemeProvider } from '../context/ThemeContext';
 import BackgroundRefresh from './root/BackgroundRefresh';
 import CrashBoundary from './root/CrashBoundary';
@@ -35,17 +36,19 @@ const RootLayout = ({ services }) => {
                 <GestureHandlerRootView role="main">
                     <SafeAreaProvider>
                         <StatusBar style="auto" />
-                        {stores ? (
-                            <StoresContext value={stores}>
-                                <CrashBoundary onExport={stores.data.exportBackup}>
-                                    <RootNavigator />
-                                    <TimerAlarm />
-                                    <BackgroundRefresh />
-                                </CrashBoundary>
-                            </StoresContext>
-                        ) : (
-                            <RecoveryScreen title="Your records did not open" error={error} onRetry={retry} />
-                        )}
+                        <TapShieldProvider>
+                            {stores ? (
+                                <StoresContext value={stores}>
+                                    <CrashBoundary onExport={stores.data.exportBackup}>
+                                        <RootNavigator />
+                                        <TimerAlarm />
+                                        <BackgroundRefresh />
+                                    </CrashBoundary>
+                                </StoresContext>
+                            ) : (
+                                <RecoveryScreen title="Your records did not open" error={error} onRetry={retry} />
+                            )}
+                        </TapShieldProvider>
                     </SafeAreaProvider>
                 </GestureHandlerRootView>
             </ThemeProvider>

@@ -76,6 +76,9 @@ export const MAX_FONT_SCALES = { figure: 1.2, title: 1.3, heading: 1.6 };
 /** From this system text scale on, rows stack their content. */
 export const LARGE_TEXT_SCALE = 1.3;
 
+/** Below this window width, rows give their pictures and side columns less room. */
+export const NARROW_WIDTH = 360;
+
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 };
 export const CORNER = { tile: 12, card: 16, sheet: 24, capsule: 999 };
 export const TOUCH_SIZE = 48;

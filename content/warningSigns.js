@@ -82,7 +82,7 @@ export const SCREENING_ADVICE = [
     },
     {
         id: 'bone-health',
-        action: 'Ask a clinician or physiotherapist about lifting and impact',
+        action: 'Ask a clinician or physio about lifting and impact',
         signs: [
             'Osteoporosis, or a fracture in your spine',
             'A bone broken in a fall from standing height',

@@ -1,15 +1,25 @@
 import { createContext, useContext, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
-import { CORNER, ELEVATIONS, LARGE_TEXT_SCALE, PALETTES, SPACE, TEXT_STYLES, TOUCH_SIZE } from '../constants/theme';
+import { useColorScheme, useWindowDimensions } from 'react-native';
+import {
+    CORNER,
+    ELEVATIONS,
+    LARGE_TEXT_SCALE,
+    NARROW_WIDTH,
+    PALETTES,
+    SPACE,
+    TEXT_STYLES,
+    TOUCH_SIZE,
+} from '../constants/theme';
 import { useServices } from './ServicesContext';
 
 const ThemeContext = createContext(null);
 
-const createTheme = (scheme, isLargeText) => {
+const createTheme = (scheme, isLargeText, isNarrow) => {
     const styleCache = new Map();
     const theme = {
         scheme,
         isLargeText,
+        isNarrow,
         colors: PALETTES[scheme],
         elevation: ELEVATIONS[scheme],
         text: TEXT_STYLES,
@@ -28,7 +38,8 @@ export const ThemeProvider = ({ children }) => {
     const { useFontScale } = useServices().system;
     const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
     const isLargeText = useFontScale() >= LARGE_TEXT_SCALE;
-    const theme = useMemo(() => createTheme(scheme, isLargeText), [scheme, isLargeText]);
+    const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+    const theme = useMemo(() => createTheme(scheme, isLargeText, isNarrow), [scheme, isLargeText, isNarrow]);
     return <ThemeContext value={theme}>{children}</ThemeContext>;
 };
 

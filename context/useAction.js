@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { useTapShield } from './TapShieldContext';
 
 export const DOUBLE_TAP_MS = 300;
 
@@ -25,8 +26,12 @@ export const useAction = (action) => {
     return { ...status, run };
 };
 
-/** Like useAction, for a button on which a double tap must count once. */
-export const useSubmit = (action) => {
+/**
+ * Like useAction, for a button on which a double tap must count once.
+ * `staysInPlace` is for a button that is still there afterwards, and leaves the rest of the screen usable.
+ */
+export const useSubmit = (action, { staysInPlace = false } = {}) => {
+    const blockTapsUntil = useTapShield();
     const { run, ...status } = useAction(action);
     const isLockedRef = useRef(false);
 
@@ -34,6 +39,7 @@ export const useSubmit = (action) => {
         if (isLockedRef.current) return false;
         isLockedRef.current = true;
         const doubleTapWindow = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
+        if (!staysInPlace) blockTapsUntil(doubleTapWindow);
         const hasSucceeded = await run(...args);
         if (hasSucceeded) await doubleTapWindow;
         isLockedRef.current = false;

@@ -19,8 +19,7 @@ import { getExerciseName } from '../exercises/exerciseText';
 import LiftPickerSheet from '../exercises/LiftPickerSheet';
 import UnitsChoice from '../profile/UnitsChoice';
 
-const PlanSummary = ({ plan: { summary, duplicateSessionCount } }) => {
-    const { units } = useProfile();
+const PlanSummary = ({ plan: { summary, duplicateSessionCount }, units }) => {
     const duplicateText = `${formatCount(duplicateSessionCount, 'session')} from this file ${duplicateSessionCount === 1 ? 'is' : 'are'} already in Oakrise.`;
     if (summary.sessionCount === 0) {
         return (
@@ -34,7 +33,10 @@ const PlanSummary = ({ plan: { summary, duplicateSessionCount } }) => {
         <>
             <StatTiles
                 tiles={[
-                    { value: formatNumber(summary.sessionCount), label: 'Sessions' },
+                    {
+                        value: formatNumber(summary.sessionCount),
+                        label: summary.sessionCount === 1 ? 'Session' : 'Sessions',
+                    },
                     { value: formatNumber(summary.setCount), label: 'Sets' },
                     { value: formatVolume(summary.volumeKg, units), label: 'Volume' },
                 ]}
@@ -58,6 +60,7 @@ const listRows = ({ summary, skipped }, matches) => [
 
 const ImportPreview = ({ choices, onChange, onImported, onBack }) => {
     const { imports } = useStores();
+    const profile = useProfile();
     const [editedMatch, setEditedMatch] = useState(null);
     const [progress, setProgress] = useState(0);
     const query = useQuery(useCallback(() => imports.previewImport(choices), [imports, choices]));
@@ -119,7 +122,7 @@ const ImportPreview = ({ choices, onChange, onImported, onBack }) => {
                 {choices.parsedFile.needsUnits && (
                     <UnitsChoice value={choices.units} isTile onChange={(units) => onChange({ ...choices, units })} />
                 )}
-                <PlanSummary plan={plan} />
+                <PlanSummary plan={plan} units={choices.units ?? profile.units} />
                 {plan.skipped.length > 0 && (
                     <Notice
                         tone="ochre"

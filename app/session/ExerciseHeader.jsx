@@ -12,8 +12,8 @@ import { useThemedStyles } from '../../context/ThemeContext';
 import { describeReason, describeRepGoal } from '../../training/loads/reasons';
 import { formatPrescription } from '../../utils/setText';
 
-// When the card is narrower than two of these, the texts move under the picture.
-const MIN_COLUMN_WIDTH = 136;
+const MIN_PICTURE_WIDTH = 96;
+const MIN_TEXT_WIDTH = 144;
 
 const describePosition = (exercises, { id, block, isSwappedOut }) => {
     if (isSwappedOut) return 'Swapped out';
@@ -39,10 +39,10 @@ const ExerciseHeader = ({ sessionExercise, exercise }) => {
                 onPress={() => navigation.navigate('ExerciseDetail', { exerciseId: exercise.id })}
                 style={styles.header}
             >
-                <Column style={styles.column}>
+                <Column style={styles.picture}>
                     <Picture imageKey={exercise.imageKey} />
                 </Column>
-                <Column style={styles.column}>
+                <Column style={styles.texts}>
                     <Text variant="overline" color="inkSoft">
                         {position}
                     </Text>
@@ -73,7 +73,8 @@ const ExerciseHeader = ({ sessionExercise, exercise }) => {
 const makeStyles = ({ space, isLargeText }) =>
     StyleSheet.create({
         header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.m },
-        column: { flexGrow: 1, flexBasis: isLargeText ? '100%' : MIN_COLUMN_WIDTH },
+        picture: { flexGrow: 3, flexBasis: isLargeText ? '100%' : MIN_PICTURE_WIDTH },
+        texts: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },
     });
 
 export default ExerciseHeader;

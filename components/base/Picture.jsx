@@ -24,7 +24,7 @@ const Picture = ({ imageKey, isThumbnail, isPlaying, style }) => {
     );
 };
 
-const makeStyles = ({ colors, corner }) =>
+const makeStyles = ({ colors, corner, isNarrow }) =>
     StyleSheet.create({
         frame: {
             aspectRatio: 4 / 3,
@@ -32,7 +32,7 @@ const makeStyles = ({ colors, corner }) =>
             backgroundColor: colors.accentWash,
             overflow: 'hidden',
         },
-        thumbnail: { width: 76 },
+        thumbnail: { width: isNarrow ? 56 : 76 },
     });
 
 export default Picture;

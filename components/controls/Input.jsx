@@ -28,12 +28,12 @@ const makeStyles = ({ colors, space, corner, touch }) =>
             paddingHorizontal: space.m,
             paddingVertical: space.s,
             borderRadius: corner.tile,
-            borderWidth: 2,
-            borderColor: colors.well,
+            borderWidth: 1,
+            borderColor: colors.outline,
             backgroundColor: colors.well,
             color: colors.ink,
         },
-        invalid: { borderColor: colors.danger },
+        invalid: { borderWidth: 2, borderColor: colors.danger },
     });
 
 export default Input;

@@ -9,7 +9,7 @@ const SearchField = ({ label, query, onChange }) => (
     <Row gap="s">
         <Input
             label={label}
-            placeholder={label}
+            placeholder="Search"
             value={query}
             maxLength={MAX_QUERY_LENGTH}
             enterKeyHint="search"

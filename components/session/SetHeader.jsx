@@ -5,7 +5,7 @@ import { setColumns } from './setColumns';
 
 /** Column titles. With large text the rows wrap and label their own values instead. */
 const SetHeader = ({ loadType, measure, units, hasLastTime }) => {
-    const { isLargeText } = useTheme();
+    const { isLargeText, isNarrow } = useTheme();
     if (isLargeText) return null;
     const renderTitle = (title, style) => (
         <Text variant="label" color="inkSoft" style={style}>
@@ -15,7 +15,7 @@ const SetHeader = ({ loadType, measure, units, hasLastTime }) => {
     return (
         <View aria-hidden style={setColumns.row}>
             {renderTitle('Set', setColumns.number)}
-            {renderTitle(hasLastTime ? 'Last time' : '', setColumns.lastTime)}
+            {renderTitle(hasLastTime && !isNarrow ? 'Last time' : '', setColumns.lastTime)}
             {loadType === 'kg' && renderTitle(units, setColumns.value)}
             {loadType === 'band' && renderTitle('Band', setColumns.band)}
             {renderTitle(measure === 'seconds' ? 'Secs' : 'Reps', setColumns.value)}

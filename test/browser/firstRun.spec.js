@@ -34,8 +34,8 @@ test('a beginner goes from Welcome to a finished session that survives a restart
     await app.pressButton('Confirm Steady');
     await expect(app.getTitle('How to hold a dumbbell')).toBeVisible();
     await app.pressButton('Begin the session');
-    await app.pressButton('Dumbbell hold, 3 × 30 s at 3 kg each hand');
-    await app.tickSets('Dumbbell hold', [1]);
+    await app.pressButton('Dumbbell grip hold, 3 × 30 s at 3 kg each hand');
+    await app.tickSets('Dumbbell grip hold', [1]);
     await app.finishEarly();
     await app.pressButton('Done');
 
@@ -51,6 +51,14 @@ test('a required question says what it needs', async ({ app, page }) => {
     await startOnboarding(app);
     await app.pressButton('Continue');
     await expect(page.getByRole('alert')).toContainText('Choose at least one');
+});
+
+test('a double tap on Continue skips no question', async ({ app, page }) => {
+    await startOnboarding(app);
+    await page.getByRole('checkbox', { name: /^Dumbbells/ }).click();
+    await app.doubleTap(app.getButton('Continue'));
+    await continueTo(app, 'Have you lifted');
+    await expect(page.getByRole('alert')).toHaveCount(0);
 });
 
 test('Back keeps the earlier answer', async ({ app, page }) => {

@@ -77,7 +77,8 @@ test('a session killed mid-way is offered the next morning with its sets and rat
 
 test('a session from an earlier day can be finished from Home and keeps its date', async ({ app }) => {
     await app.launch({ records: buildRecords({ sessions: [{ date: '2027-01-03', status: 'active' }] }) });
-    await app.finishEarly();
+    await app.pressButton('Finish session');
+    await expect(app.getTitle('Well done')).toBeVisible();
     expect((await app.readRecords()).sessions).toMatchObject([{ status: 'completed', weekStart: '2026-12-28' }]);
 });
 

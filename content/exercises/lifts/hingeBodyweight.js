@@ -57,7 +57,7 @@ export const BODYWEIGHT_HINGE_EXERCISES = [
         harderId: 'single-leg-bridge',
         isPerSide: true,
         steps: [
-            'Stand beside or behind a sturdy chair and rest one hand on its back.',
+            'Stand within reach of a sturdy chair and rest one hand on its back.',
             'Shift your weight onto one leg and bend that knee slightly.',
             'Tip forward from your hip as the other leg lifts backwards, in one line from head to heel.',
             'Stop when the back of your standing thigh feels stretched, then squeeze that buttock to stand tall.',

@@ -122,7 +122,7 @@ export const BODYWEIGHT_SQUAT_EXERCISES = [
         harderId: 'reverse-lunge',
         isPerSide: true,
         steps: [
-            'Stand beside or behind a sturdy chair and rest one hand on its back.',
+            'Stand within reach of a sturdy chair and rest one hand on its back.',
             'Take a long step back with one foot and leave that heel lifted. Keep your feet hip-width apart.',
             'Bend both knees and sink straight down, stopping before your back knee meets the floor.',
             'Press through your front foot to rise, without moving your feet.',

@@ -14,7 +14,7 @@ const buildStorage = ({ records, expiresAt, settings, now }) => ({
     }),
 });
 
-export const createAppDriver = (page) => {
+export const createAppDriver = (page, fontScale = 1) => {
     const getButton = (name) => page.getByRole('button', { name, exact: true });
     const getTitle = (name) => page.getByRole('heading', { level: 1, name });
     const getTick = (exerciseName, setNo) =>
@@ -33,10 +33,14 @@ export const createAppDriver = (page) => {
         /** Null `records` is a fresh install, and a null `expiresAt` has never subscribed. */
         async launch({ records = buildRecords(), now = DEFAULT_NOW, expiresAt = FAR_EXPIRY, settings = {} } = {}) {
             await page.clock.install({ time: new Date(now) });
-            await page.addInitScript((storage) => {
-                if (localStorage.length > 0) return;
-                for (const [key, value] of Object.entries(storage)) localStorage.setItem(key, JSON.stringify(value));
-            }, buildStorage({ records, expiresAt, settings, now }));
+            await page.addInitScript(
+                (storage) => {
+                    if (localStorage.length > 0) return;
+                    for (const [key, value] of Object.entries(storage))
+                        localStorage.setItem(key, JSON.stringify(value));
+                },
+                buildStorage({ records, expiresAt, settings: { fontScale, ...settings }, now }),
+            );
             await page.goto('/');
             await expect(getTitle()).toBeVisible();
             if (!records) return;
@@ -96,7 +100,8 @@ export const createAppDriver = (page) => {
 
 /** Every test that takes `app` also fails on a console error or warning, or a request to another host. */
 export const test = base.extend({
-    app: async ({ page, baseURL }, provide) => {
+    fontScale: [1, { option: true }],
+    app: async ({ page, baseURL, fontScale }, provide) => {
         const problems = [];
         page.on('pageerror', (error) => problems.push(error.message));
         page.on('console', (message) => {
@@ -108,7 +113,7 @@ export const test = base.extend({
             if (request.url().startsWith('http') && !request.url().startsWith(baseURL)) problems.push(request.url());
         });
 
-        await provide(createAppDriver(page));
+        await provide(createAppDriver(page, fontScale));
         expect(problems).toEqual([]);
     },
 });
