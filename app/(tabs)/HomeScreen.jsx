@@ -13,6 +13,7 @@ import { useQuery } from '../../context/useQuery';
 import { getWeekHeadline } from '../../training/week';
 import { formatLongDate } from '../../utils/dates';
 import { useSubscriberNavigation } from '../access/useSubscriberNavigation';
+import BenchmarkOffer from '../benchmarks/BenchmarkOffer';
 import SessionEntry from '../planning/SessionEntry';
 import StepsCard from '../steps/StepsCard';
 
@@ -23,20 +24,21 @@ const getGreeting = (hour) => {
 
 const HomeScreen = ({ navigation }) => {
     const { clock } = useServices();
-    const { plan, steps, checkIns } = useStores();
+    const { plan, steps, checkIns, benchmarks } = useStores();
     const today = useToday();
     const navigateAsSubscriber = useSubscriberNavigation();
 
     const query = useQuery(
         useCallback(async () => {
-            const [week, context, [stepDay], checkIn] = await Promise.all([
+            const [week, context, [stepDay], checkIn, offerContext] = await Promise.all([
                 plan.loadWeek(today),
                 plan.loadContext(today),
                 steps.loadStepDays({ from: today, to: today }),
                 checkIns.loadCheckIn(today),
+                benchmarks.loadOfferContext(),
             ]);
-            return { week, context, stepDay, checkIn };
-        }, [plan, steps, checkIns, today]),
+            return { week, context, stepDay, checkIn, offerContext };
+        }, [plan, steps, checkIns, benchmarks, today]),
     );
 
     return (
@@ -49,7 +51,7 @@ const HomeScreen = ({ navigation }) => {
             }
         >
             <QueryResult query={query} placeholderHeight={340}>
-                {({ week, context, stepDay, checkIn }) => (
+                {({ week, context, stepDay, checkIn, offerContext }) => (
                     <>
                         <Card>
                             <WeekOverview week={week} headline={getWeekHeadline(week)} />
@@ -66,6 +68,7 @@ const HomeScreen = ({ navigation }) => {
                                 onPress={() => navigateAsSubscriber('CheckIn')}
                             />
                         )}
+                        <BenchmarkOffer offerContext={offerContext} />
                     </>
                 )}
             </QueryResult>
