@@ -8,7 +8,9 @@ import { createHistoryStore } from './historyStore';
 import { createImportStore } from './importStore';
 import { createPlanStore } from './planStore';
 import { createProfileStore } from './profileStore';
+import { createProgressStore } from './progressStore';
 import { createReminderStore } from './reminderStore';
+import { createReportStore } from './reportStore';
 import { createSessionStore } from './sessionStore';
 import { createStepStore } from './stepStore';
 
@@ -30,6 +32,8 @@ export const openStores = async (services) => {
     const plan = createPlanStore({ database });
     const session = createSessionStore({ services, database, access });
     const history = createHistoryStore({ services, database, day });
+    const progress = createProgressStore({ database });
+    const report = createReportStore({ services, database, day });
     const imports = createImportStore({ services, database, day });
     const data = createDataStore({ services, database, profile, session, reminders });
 
@@ -46,6 +50,8 @@ export const openStores = async (services) => {
         plan,
         session,
         history,
+        progress,
+        report,
         imports,
         data,
         subscribeToWrites: database.subscribe,

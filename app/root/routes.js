@@ -35,6 +35,7 @@ export const ROUTES_BY_STAGE = {
         CheckInHistory: () => require('../checkIn/CheckInHistoryScreen').default,
         Benchmark: () => require('../benchmarks/BenchmarkScreen').default,
         BenchmarkTest: () => require('../benchmarks/BenchmarkTestScreen').default,
+        Report: () => require('../report/ReportScreen').default,
         Article: () => require('../learn/ArticleScreen').default,
         ...SETTINGS_ROUTES,
         ...DOCUMENT_ROUTES,
