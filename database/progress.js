@@ -6,7 +6,10 @@ import { DONE_SETS_SQL, SCORE_SQL, UNLOADED_REPS_SQL, VOLUME_SQL } from './setMe
 const PAST_STATUS_SQL = "status IN ('completed', 'abandoned')";
 const WEEK_START_SQL = "date(date, '-6 days', 'weekday 1')";
 
-const PERIOD_SETS_SQL = `sessions CROSS JOIN ${DONE_SETS_SQL}
+// Left to itself, SQLite scans all of sessionsByWeek to avoid a sort for GROUP BY weekStart.
+const SESSIONS_BY_DATE_SQL = 'sessions INDEXED BY sessionsByDate';
+
+const PERIOD_SETS_SQL = `${SESSIONS_BY_DATE_SQL} CROSS JOIN ${DONE_SETS_SQL}
     WHERE date BETWEEN ?1 AND ?2 AND ${PAST_STATUS_SQL} AND sessionId = sessions.id`;
 
 const CHECK_IN_SUMS_SQL = `count(*) AS checkInCount, total(sleep) AS sleepSum, total(mood) AS moodSum,
@@ -14,7 +17,7 @@ const CHECK_IN_SUMS_SQL = `count(*) AS checkInCount, total(sleep) AS sleepSum, t
 
 const WEEKLY_QUERIES = [
     `SELECT weekStart, count(*) AS sessionCount
-     FROM sessions WHERE date BETWEEN ?1 AND ?2 AND status = 'completed' GROUP BY weekStart`,
+     FROM ${SESSIONS_BY_DATE_SQL} WHERE date BETWEEN ?1 AND ?2 AND status = 'completed' GROUP BY weekStart`,
     `SELECT weekStart, total(${VOLUME_SQL}) AS volumeKg, total(${UNLOADED_REPS_SQL}) AS unloadedRepCount
      FROM ${PERIOD_SETS_SQL} GROUP BY weekStart`,
     `SELECT ${WEEK_START_SQL} AS weekStart, total(steps) AS stepCount, json_group_array(steps) AS dailyStepsJson

@@ -33,7 +33,7 @@ export const createReportStore = ({ services: { files }, database, day }) => {
 
     const shareReport = async ({ period, includesNotes }) => {
         const data = await loadReportData(period);
-        if (!hasRecords(data.totals) && data.benchmarks.length === 0) {
+        if (!hasRecords(data) && data.benchmarks.length === 0) {
             throw new UserError('Nothing was recorded between these dates. Choose another period.');
         }
         await files.sharePdf({

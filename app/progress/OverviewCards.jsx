@@ -37,7 +37,7 @@ const EmptyOverview = ({ overview: { hasEarlierRecords, rangeKey }, onRangeChang
 
 /** @param {{overview: import('../../stores/progressStore').Overview}} props */
 const OverviewCards = ({ overview, onRangeChange }) =>
-    hasRecords(overview.totals) || overview.lifts.length > 0 ? (
+    hasRecords(overview) ? (
         <>
             <StrengthCard overview={overview} />
             <TrainingCard overview={overview} />

@@ -27,7 +27,7 @@ const ReportScreen = ({ navigation }) => {
 
     const bounds = boundsQuery.data;
     const period = customPeriod ?? (bounds && getRangePeriod(rangeKey, today, bounds));
-    const submission = useSubmit(() => report.shareReport({ period, includesNotes }));
+    const submission = useSubmit(() => report.shareReport({ period, includesNotes }), { staysInPlace: true });
 
     const screenProps = { overline: 'One or two pages', title: 'Report for a clinician', onBack: navigation.goBack };
     if (!bounds) return <PendingScreen query={boundsQuery} {...screenProps} />;

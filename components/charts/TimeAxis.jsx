@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import Text from '../base/Text';
 import Row from '../layout/Row';
+import { getX } from './geometry';
 
 // Three labels such as "Sep 2026" need this many points at the normal text size.
 const MIN_WIDTH_FOR_MIDDLE_TICK = 240;
@@ -23,7 +24,7 @@ const TimeAxis = ({ ticks, labelWidth, plotWidth, fontScale }) => {
         <Row gap="s" style={[styles.axis, !isLargeText && { marginLeft: labelWidth }]}>
             <TickLabel tick={ticks[0]} />
             {middleTick && (
-                <View style={[styles.middleTick, { left: `${(middleTick.position - 0.5) * 100}%` }]}>
+                <View style={[styles.middleTick, { left: getX(middleTick.position, plotWidth) - plotWidth / 4 }]}>
                     <TickLabel tick={middleTick} />
                 </View>
             )}
@@ -35,7 +36,7 @@ const TimeAxis = ({ ticks, labelWidth, plotWidth, fontScale }) => {
 const styles = StyleSheet.create({
     axis: { justifyContent: 'space-between' },
     lastTick: { textAlign: 'right' },
-    middleTick: { position: 'absolute', width: '100%', alignItems: 'center' },
+    middleTick: { position: 'absolute', width: '50%', alignItems: 'center' },
 });
 
 export default TimeAxis;

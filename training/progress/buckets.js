@@ -46,8 +46,8 @@ export const createBuckets = (weeks, period, maxCount) =>
         return { ...part, ...sumWeeks(weeks.filter(isInPart)) };
     });
 
-export const hasRecords = ({ sessionCount, volumeKg, unloadedRepCount, stepDayCount, checkInCount }) =>
-    [sessionCount, volumeKg, unloadedRepCount, stepDayCount, checkInCount].some((value) => value > 0);
+export const hasRecords = ({ totals, lifts }) =>
+    [totals.sessionCount, totals.stepDayCount, totals.checkInCount, lifts.length].some((count) => count > 0);
 
 /** Days without a count are left out. Null when no day has one. */
 export const getStepsPerDay = ({ stepCount, stepDayCount }) => (stepDayCount > 0 ? stepCount / stepDayCount : null);
