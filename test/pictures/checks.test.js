@@ -1,6 +1,7 @@
 import { checkPicture } from '../../scripts/pictures/checks/checkPicture.mjs';
+import { createChair } from '../../scripts/pictures/props/furniture.mjs';
 import { createBench } from '../../scripts/pictures/props/gym.mjs';
-import { createChair, createStep } from '../../scripts/pictures/props/home.mjs';
+import { createStairs } from '../../scripts/pictures/props/room.mjs';
 import { createMarch, createWalk } from '../../scripts/pictures/rig/gait.mjs';
 import { PLANTED_FOOT, RELAXED_HAND, STANDING_HIP } from '../../scripts/pictures/rig/stances.mjs';
 
@@ -69,7 +70,7 @@ describe('checkPicture', () => {
         ['near knee is outside its range', { end: { nearFoot: { angles: [20, 40] } } }],
         ['near hipAbduction is outside its range', { view: 'front', end: { nearFoot: { angles: [80, 80] } } }],
         ['near heel penetrates the floor', { end: { position: [2, 80], feet: { position: [0, -4] } } }],
-        ['near ball penetrates a prop', { props: [createStep({ left: 5 })] }],
+        ['near ball penetrates a prop', { props: [createStairs({ left: 5 })] }],
         ['near hip penetrates a prop', { start: { position: [-38, 46] }, props: [createChair({ x: -62 })] }],
         ['body has no support', { end: AIRBORNE_POSE }],
         ['motion "jump" has no airborne frame', { motion: 'jump' }],

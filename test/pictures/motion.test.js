@@ -1,4 +1,5 @@
 import { getDistance } from '../../scripts/pictures/drawing/geometry.mjs';
+import { POSES } from '../../scripts/pictures/poses/impact.mjs';
 import { getSkeleton } from '../../scripts/pictures/rig/keyframes.mjs';
 import { listLoopFrames } from '../../scripts/pictures/rig/motion.mjs';
 import { PLANTED_FOOT, RELAXED_HAND, STANDING_HIP } from '../../scripts/pictures/rig/stances.mjs';
@@ -33,4 +34,23 @@ test('a limb moves continuously from bone angles to a position target', () => {
     const picture = { ...PICTURE, end: { nearHand: { position: target } } };
 
     expect(getDistance(getSkeleton(picture, 0.999).near.palm, target)).toBeLessThan(0.5);
+});
+
+describe('impact exercises', () => {
+    test('the stomp changes feet between landings', () => {
+        const frames = listLoopFrames(POSES.stomp);
+        const framesBeforeLanding = frames.filter((_, index) => frames[index + 1]?.isLanding);
+
+        const raisedSides = framesBeforeLanding.map(({ skeleton: { near, far } }) =>
+            near.ankle[1] > far.ankle[1] ? 'near' : 'far',
+        );
+
+        expect(raisedSides).toEqual(['near', 'far']);
+    });
+
+    test.each(['low-jump', 'side-to-side-jump'])('%s pauses longest at standing height', (key) => {
+        const [longestFrame] = listLoopFrames(POSES[key]).sort((a, b) => b.delayMs - a.delayMs);
+
+        expect(longestFrame.skeleton.hip[1]).toBeCloseTo(STANDING_HIP[1], 0);
+    });
 });

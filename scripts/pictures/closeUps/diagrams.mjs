@@ -9,7 +9,7 @@ import {
     strokePath,
     transformGroup,
 } from '../drawing/svg.mjs';
-import { createDumbbells, drawDumbbell } from '../props/weights.mjs';
+import { createDumbbells, drawDumbbell } from '../props/dumbbells.mjs';
 import { getSkeleton } from '../rig/keyframes.mjs';
 import { HAND_ON_HIP } from '../rig/stances.mjs';
 import { drawArrow } from '../scene/guides.mjs';

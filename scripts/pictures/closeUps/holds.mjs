@@ -10,8 +10,9 @@ import {
     strokePath,
     transformGroup,
 } from '../drawing/svg.mjs';
+import { createBags } from '../props/bags.mjs';
 import { createUnderfootBand } from '../props/bands.mjs';
-import { createBags, createDumbbells } from '../props/weights.mjs';
+import { createDumbbells } from '../props/dumbbells.mjs';
 import { getSkeleton } from '../rig/keyframes.mjs';
 import { PLANTED_FOOT, STANDING_HIP } from '../rig/stances.mjs';
 import { drawGrip } from './grip.mjs';

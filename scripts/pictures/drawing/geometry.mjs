@@ -14,6 +14,8 @@ export const subtractVectors = (a, b) => combineVectors(a, b, (p, q) => p - q);
 export const scaleVector = (vector, factor) => vector.map((value) => value * factor);
 export const getDotProduct = (a, b) => combineVectors(a, b, (p, q) => p * q).reduce((sum, value) => sum + value);
 export const getDistance = (a, b) => Math.hypot(...subtractVectors(a, b));
+/** The distance in the picture plane, ignoring z. */
+export const getPlanarDistance = (a, b) => Math.hypot(b[0] - a[0], b[1] - a[1]);
 export const normalizeVector = (vector) => scaleVector(vector, 1 / (Math.hypot(...vector) || 1));
 export const interpolatePoint = (a, b, amount) => combineVectors(a, b, (p, q) => interpolateNumber(p, q, amount));
 export const mirrorPoint = ([x, ...rest]) => [-x, ...rest];

@@ -49,3 +49,7 @@ const SHADE_LOSS = [0.74, 1, 0.95];
 export const shadeColor = (color, amount) =>
     formatColor(parseColor(color).map((value, channel) => value * (1 - amount * SHADE_LOSS[channel])));
 export const tintColor = (color, amount) => blendColors(color, '#FFF8EE', amount);
+
+/** `color` as it appears on `sideName`: shaded on the far side of a side view. */
+export const getSideColor = (color, sideName, { view }) =>
+    sideName === 'far' && view === 'side' ? shadeColor(color, FAR_SHADE) : color;

@@ -1,6 +1,6 @@
 import { joinMarkup } from '../drawing/svg.mjs';
-import { createChair, createWall } from '../props/home.mjs';
-import { createChairAlongside, createDoorJamb, createDoorway } from '../props/supports.mjs';
+import { createChair, createChairAlongside } from '../props/furniture.mjs';
+import { createDoorJamb, createDoorway, createWall } from '../props/room.mjs';
 import { PLANTED_FOOT, RELAXED_HAND, STANDING_HIP } from '../rig/stances.mjs';
 import { drawCircularArrow, drawStretchHighlight } from '../scene/annotations.mjs';
 import { CUES, drawArrow } from '../scene/guides.mjs';

@@ -2,9 +2,10 @@ import { createTransform, getHeading, interpolatePoint } from '../drawing/geomet
 import { shadeColor } from '../drawing/palette.mjs';
 import { createCurvePath, strokePath } from '../drawing/svg.mjs';
 import { CAST } from '../figure/cast.mjs';
-import { createFloorPhone, drawStopwatch } from '../props/benchmarkAids.mjs';
-import { createCounter, createCushion, createMat } from '../props/home.mjs';
+import { createCushion, createFloorPhone, createMat } from '../props/accessories.mjs';
+import { createCounter } from '../props/room.mjs';
 import { KNEELING_LEG, PRONE_ON_MAT, SUPINE_ON_MAT } from '../rig/stances.mjs';
+import { drawStopwatch } from '../scene/annotations.mjs';
 import { CUES, drawAlignmentLine } from '../scene/guides.mjs';
 
 const TABLETOP = {
@@ -111,10 +112,7 @@ export const POSES = {
         description:
             'A woman lies face down on a mat with a thin pillow under her tummy and her arms by her sides. She lifts her head and breastbone a little way, with her eyes on the mat and her feet down.',
         woman: 'silverBob',
-        props: [
-            createMat({ left: -104, right: 84 }),
-            createCushion({ position: [16, 3.6], width: 30, height: 4.4, layer: 'overTorso' }),
-        ],
+        props: [createMat({ left: -104, right: 84 }), createCushion({ position: [16, 3.6], width: 30, height: 4.4 })],
         start: { ...PRONE_ON_MAT, lean: 86.5 },
         end: {
             lean: 84,

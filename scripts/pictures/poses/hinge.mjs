@@ -1,11 +1,11 @@
 import { convertToDegrees, convertToRadians } from '../drawing/geometry.mjs';
 import { createUnderfootBand } from '../props/bands.mjs';
-import { createRack } from '../props/gym.mjs';
-import { createChair, createWall } from '../props/home.mjs';
-import { createHangingDumbbell, createStraddledStep } from '../props/legAccessories.mjs';
+import { createDumbbells, createHangingDumbbell } from '../props/dumbbells.mjs';
+import { createChairAlongside } from '../props/furniture.mjs';
+import { createBarbell, createRack, createStraddledStep } from '../props/gym.mjs';
 import { createLowRopeCable } from '../props/legMachines.mjs';
 import { createNearLegOverlay } from '../props/limbOverlays.mjs';
-import { createDumbbells, createOutlinedBarbell } from '../props/weights.mjs';
+import { createWall } from '../props/room.mjs';
 import { BONES } from '../rig/skeleton.mjs';
 import { PLANTED_FOOT, RELAXED_HAND, STANDING_HIP } from '../rig/stances.mjs';
 import { CUES, drawAlignmentLine } from '../scene/guides.mjs';
@@ -60,7 +60,7 @@ export const POSES = {
         description:
             'A woman stands on one leg with a hand on the back of a chair beside her. She tips forward from the hip as her other leg lifts backwards, in one line from head to heel.',
         woman: 'croppedHair',
-        props: [createChair({ x: 52 })],
+        props: [createChairAlongside({ x: 44 })],
         start: {
             position: [2, 85.6],
             lean: 6,
@@ -124,7 +124,10 @@ export const POSES = {
         description:
             'A woman stands a step back from a low rack, holding a barbell against her thighs. With soft knees and a straight back, she pushes her hips back and slides the bar down to her knees.',
         woman: 'silverBob',
-        props: [createRack({ x: 58, hookHeight: 68, height: 84 }), createOutlinedBarbell({ plateRadius: 15 })],
+        props: [
+            createRack({ x: 58, hookHeight: 68, height: 84 }),
+            createBarbell({ plateRadius: 15, hasNearPlate: true }),
+        ],
         start: createHingePose({ palmX: 12.5 }),
         end: createHingePose({ position: [-22, 81], lean: 58, palmX: 6 }),
         arrows: [HIPS_BACK_ARROW],
@@ -134,7 +137,7 @@ export const POSES = {
         description:
             'With her hips back, knees bent and back straight, a woman grips a barbell that rests on full-size plates over her laces. She stands tall with her arms straight, keeping the bar against her legs.',
         woman: 'grayCurls',
-        props: [createOutlinedBarbell({ plateRadius: 22.5 })],
+        props: [createBarbell({ plateRadius: 22.5, hasNearPlate: true })],
         start: createHingePose({ position: [-30, 60], lean: 63.5, palmX: 9 }),
         via: [
             createHingePose({ position: [-25, 76], lean: 53, palmX: 9 }),

@@ -1,6 +1,7 @@
 import { rotateVector, subtractVectors } from '../drawing/geometry.mjs';
-import { MAT_HEIGHT, createMat } from '../props/home.mjs';
-import { createHipBand, createHipDumbbell } from '../props/legAccessories.mjs';
+import { MAT_HEIGHT, createMat } from '../props/accessories.mjs';
+import { createHipBand } from '../props/bands.mjs';
+import { createHipDumbbell } from '../props/dumbbells.mjs';
 import { HIP_THRUST, createHipThrustMachine } from '../props/legMachines.mjs';
 import { CUES } from '../scene/guides.mjs';
 

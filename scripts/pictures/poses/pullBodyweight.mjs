@@ -1,7 +1,8 @@
 import { CAST } from '../figure/cast.mjs';
-import { createChair, createMat, createWall } from '../props/home.mjs';
-import { createFoldedTowel, createHeldBackpackStraps, createShortHandledBag } from '../props/upperBodyHome.mjs';
-import { createBackpack } from '../props/weights.mjs';
+import { createFoldedTowel, createMat } from '../props/accessories.mjs';
+import { createHeldBackpack, createShortHandledBag } from '../props/bags.mjs';
+import { createChair } from '../props/furniture.mjs';
+import { createWall } from '../props/room.mjs';
 import { PLANTED_FOOT, PRONE_ON_MAT, STANDING_HIP, SUPPORTED_ROW_STANCE } from '../rig/stances.mjs';
 import { CUES } from '../scene/guides.mjs';
 import { drawShoulderBladeInset } from '../scene/shoulderBladeInset.mjs';
@@ -43,9 +44,10 @@ export const POSES = {
         description:
             'A woman leans forward with a flat back, one hand on a chair seat and a loaded bag hanging below her other shoulder. She draws that elbow up to her ribs.',
         woman: 'silverBob',
-        props: [createChair({ x: 92, facing: -1 }), createShortHandledBag()],
+        props: [createChair({ x: 90, facing: -1 }), createShortHandledBag()],
         start: SUPPORTED_ROW_STANCE,
         end: { nearHand: { angles: [-92, 8] } },
+        endOffset: [133, 0],
         arrows: [{ from: [16, 110], to: [10, 130] }],
         drawCue: CUES.straightBack,
     },
@@ -62,7 +64,7 @@ export const POSES = {
         description:
             'A woman tips forward from her hips with a flat back, a backpack hanging from both hands near her knees. She pulls it towards her lower ribs with her elbows close.',
         woman: 'darkBun',
-        props: [createHeldBackpackStraps(), createBackpack({ carry: 'hand' })],
+        props: [createHeldBackpack()],
         start: { position: [-16, 83.6], lean: 62, neckFlexion: -4, feet: PLANTED_FOOT, hands: { angles: [0, 0] } },
         end: { hands: { angles: [-78, 44] } },
         arrows: [{ from: [52, 52], to: [50, 80] }],

@@ -1,7 +1,7 @@
 import { createAnchoredBand, createDoorAnchor, createForearmBand, createHandheldBand } from '../props/bands.mjs';
-import { createBench, createRack } from '../props/gym.mjs';
+import { createDumbbells } from '../props/dumbbells.mjs';
+import { createBarbell, createBench, createRack } from '../props/gym.mjs';
 import { createCuffCableMachine, createPulldownMachine, createSeatedRowMachine } from '../props/upperBodyMachines.mjs';
-import { createBarbell, createDumbbells } from '../props/weights.mjs';
 import { PLANTED_FOOT, SUPPORTED_ROW_STANCE } from '../rig/stances.mjs';
 import { CUES } from '../scene/guides.mjs';
 
@@ -14,9 +14,10 @@ export const POSES = {
         description:
             'A woman leans forward with a flat back, one hand on a bench and a dumbbell hanging below her other shoulder. She draws that elbow up to her ribs.',
         woman: 'croppedHair',
-        props: [createBench({ left: 50, right: 86 }), createDumbbells({ sides: ['near'] })],
+        props: [createBench({ left: 48, right: 76 }), createDumbbells({ sides: ['near'] })],
         start: SUPPORTED_ROW_STANCE,
         end: { nearHand: { angles: [-102, 16] } },
+        endOffset: [116, 0],
         arrows: [{ from: [16, 110], to: [10, 130] }],
         drawCue: CUES.straightBack,
     },
@@ -102,6 +103,7 @@ export const POSES = {
         props: [createSeatedRowMachine({ benchHeight: 38, startX: 54 })],
         start: { position: [0, 48], feet: { angles: [92, 54], pitch: -58 }, hands: { position: [54, 73] } },
         end: { shoulderOffset: [-2, 0], hands: { position: [17, 71] } },
+        endOffset: [132, 0],
         arrows: [{ from: [68, 98], to: [42, 98] }],
     },
     'lat-pulldown': {
@@ -111,25 +113,35 @@ export const POSES = {
         props: [createPulldownMachine({ startY: 156 })],
         start: {
             position: [0, 53.5],
-            lean: -8,
-            neckFlexion: 4,
+            lean: -13,
+            neckFlexion: 11,
             shoulderOffset: [-1, 2.5],
             feet: { position: [36, 0] },
-            nearHand: { position: [-8, 156, 22], pole: [-0.1, -1, 1] },
-            farHand: { position: [20, 152.5, -2], pole: [1, -1, -0.4] },
+            nearHand: { position: [-13, 156.5, 19], pole: [-0.1, -1, 1] },
+            farHand: { position: [9, 154, -2], pole: [1, -1, -0.4] },
         },
+        // The bar moves forward while it is above her head, so that its near end passes in front of her face.
         via: [
             {
-                shoulderOffset: [-1, 1],
-                nearHand: { position: [8, 129, 22], pole: [0, -1, 0.8] },
-                farHand: { position: [33, 126, -6], pole: [0.5, -1, -0.4] },
+                neckFlexion: 2,
+                shoulderOffset: [-1, 1.5],
+                nearHand: { position: [11, 139, 19], pole: [0.2, -1, 0.8] },
+                farHand: { position: [29, 136.5, -4], pole: [0.5, -1, -0.4] },
+            },
+            {
+                neckFlexion: 0,
+                shoulderOffset: [-1, 0],
+                nearHand: { position: [14, 118, 19], pole: [0, -1, 0.6] },
+                farHand: { position: [32, 115.5, -7], pole: [0.3, -1, -0.4] },
             },
         ],
         end: {
+            neckFlexion: 0,
             shoulderOffset: [-1, -1],
-            nearHand: { position: [1, 101, 22], pole: [-0.2, -1, 0.4] },
-            farHand: { position: [26, 98, -10], pole: [0, -1, -0.4] },
+            nearHand: { position: [5, 99, 19], pole: [-0.2, -1, 0.4] },
+            farHand: { position: [23, 96.5, -10], pole: [0, -1, -0.4] },
         },
-        arrows: [{ from: [46, 142], to: [46, 112] }],
+        endOffset: [128, 0],
+        arrows: [{ from: [42, 142], to: [42, 112] }],
     },
 };

@@ -1,12 +1,13 @@
 import { addVectors } from '../drawing/geometry.mjs';
 import { joinMarkup } from '../drawing/svg.mjs';
 import { createUnderfootBand } from '../props/bands.mjs';
-import { createRack } from '../props/gym.mjs';
-import { createChair, createWall } from '../props/home.mjs';
-import { createChairAtWall } from '../props/legAccessories.mjs';
+import { createGobletDumbbell } from '../props/dumbbells.mjs';
+import { createChair, createChairAtWall } from '../props/furniture.mjs';
+import { createBarbell, createRack } from '../props/gym.mjs';
 import { createNearForearmOverlay } from '../props/limbOverlays.mjs';
-import { createBarbell, createGobletDumbbell } from '../props/weights.mjs';
+import { createWall } from '../props/room.mjs';
 import { PLANTED_FOOT, RELAXED_HAND, STANDING_HIP } from '../rig/stances.mjs';
+import { drawStopwatch } from '../scene/annotations.mjs';
 import { CUES, drawAlignmentLine } from '../scene/guides.mjs';
 
 const STANDING = { position: STANDING_HIP, lean: 0, neckFlexion: 0, feet: PLANTED_FOOT };
@@ -56,6 +57,7 @@ export const POSES = {
             { from: [4, 84], to: [4, 118] },
             { from: [18, 122], to: [18, 88] },
         ],
+        drawCue: () => drawStopwatch([-37, 140]),
     },
     'shallow-wall-sit': {
         description:

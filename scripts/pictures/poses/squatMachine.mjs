@@ -33,13 +33,15 @@ export const POSES = {
             'A woman sits in a leg press with the seat well back, her feet high on the plate and her knees only slightly bent. She presses the plate a short way, until her legs are almost straight.',
         woman: 'grayCurls',
         ...createLegPressMotion({ seatX: -12.5, heelOffset: -3, travel: 5 }),
-        arrows: [{ from: [62, 100], to: [74, 100] }],
+        endOffset: [132, 0],
+        arrows: [{ from: [60, 98], to: [70, 98] }],
     },
     'leg-press': {
         description:
             'A woman sits in a leg press with her back on the pad, her hands on the side handles and her knees at a right angle. She presses the plate away until her legs are almost straight.',
         woman: 'silverBob',
         ...createLegPressMotion({ seatX: -1, heelOffset: -12, travel: 20.3 }),
-        arrows: [{ from: [62, 100], to: [82, 100] }],
+        endOffset: [121, 0],
+        arrows: [{ from: [59, 98], to: [75, 98] }],
     },
 };

@@ -1,6 +1,6 @@
-import { createChair, createWall } from '../props/home.mjs';
-import { STAIR, createStairs } from '../props/legAccessories.mjs';
-import { createDumbbells } from '../props/weights.mjs';
+import { createDumbbells } from '../props/dumbbells.mjs';
+import { createChair } from '../props/furniture.mjs';
+import { STAIR, createStairs, createWall } from '../props/room.mjs';
 import { PLANTED_FOOT, RELAXED_HAND, STANDING_HIP } from '../rig/stances.mjs';
 import { CUES } from '../scene/guides.mjs';
 
@@ -42,6 +42,7 @@ export const POSES = {
             'A woman stands in a long stride with her back heel lifted and one hand on the back of a chair beside her. She bends both knees and sinks straight down until her back knee is just above the floor.',
         woman: 'croppedHair',
         props: [createChair({ x: 16 })],
+        endOffset: [152, 0],
         start: { ...SPLIT_TOP, nearHand: RELAXED_HAND, farHand: { position: [12, 94, -16] } },
         end: SPLIT_BOTTOM,
         arrows: [{ from: [-66, 100], to: [-66, 72] }],

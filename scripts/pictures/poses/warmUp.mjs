@@ -1,5 +1,6 @@
-import { createChair } from '../props/home.mjs';
-import { WORKTOP_HEIGHT, createCounterRun, createFingertipSupport } from '../props/supports.mjs';
+import { createFingertipSupport } from '../props/fingertipSupport.mjs';
+import { createChair } from '../props/furniture.mjs';
+import { WORKTOP_HEIGHT, createCounterRun } from '../props/room.mjs';
 import { createMarch } from '../rig/gait.mjs';
 import { HAND_ON_HIP, PLANTED_FOOT, RELAXED_HAND, STANDING_HIP } from '../rig/stances.mjs';
 import { drawAlignmentLine, drawArrow } from '../scene/guides.mjs';

@@ -3,6 +3,7 @@ import { PALETTE, shadeColor, tintColor } from '../drawing/palette.mjs';
 import { createCurvePath, createLinePath, drawCircle, strokePath } from '../drawing/svg.mjs';
 import { SIDES } from '../rig/skeleton.mjs';
 import {
+    TOWER_WIDTH,
     createCable,
     createFootplate,
     createFrame,
@@ -10,29 +11,15 @@ import {
     createLever,
     createPad,
     createPulley,
-    createWeightStack,
+    createTower,
+    createTube,
 } from './machineParts.mjs';
 
-const TOWER_HALF_WIDTH = 14;
 const ROPE_LENGTH = 34;
-
 /** The pose that fits `createLegPress`. `handleOffset` is relative to the hip. */
 export const LEG_PRESS = Object.freeze({ hipHeight: 56, lean: -20, plateAngle: 76, handleOffset: [16, -3] });
 /** Center of the footplate's face while the stack is at rest. */
 const PLATE_REST_CENTER = [64, 65];
-
-const createStackTower = ({ x, height, lift }) => {
-    const [left, right] = [x - TOWER_HALF_WIDTH, x + TOWER_HALF_WIDTH];
-    // prettier-ignore
-    const points = [[left, 2], [left, height], [right, height], [right, 2]];
-    return [
-        createWeightStack({ x, height, lift }),
-        createFrame({ points }),
-        createPulley({ position: [x, height - 3] }),
-    ];
-};
-
-const createTube = (...points) => createFrame({ points });
 
 const createLegPressSeat = ({ hip, transformTorsoPoint }) => {
     const [x, y] = hip;
@@ -67,10 +54,10 @@ export const createLegPress =
         const travel = Math.max(0, center[0] - PLATE_REST_CENTER[0]);
         const armEnds = [4, 12].map((x) => addVectors(center, [x, -6]));
         return [
-            createStackTower({ x: 39, height: 128, lift: travel * 0.45 }),
-            createTube([skeleton.hip[0] - 27, 2], [86, 2]),
+            createTower({ left: 25, height: 104, lift: travel * 0.45 }),
+            createTube([skeleton.hip[0] - 27, 2], [74, 2]),
             createLegPressSeat(skeleton),
-            armEnds.map((end, index) => createLever({ pivot: [73 + 8 * index, 6], end })),
+            armEnds.map((end, index) => createLever({ pivot: [64 + 8 * index, 6], end })),
             createTube(...armEnds, transformPlatePoint([12, -4])),
             createFootplate({ from: transformPlatePoint([-24, 0]), to: transformPlatePoint([24, 0]), thickness: 5 }),
         ];
@@ -89,7 +76,7 @@ export const createHipThrustMachine =
     ({ transformTorsoPoint }) => {
         const { pivot, plateHeight } = HIP_THRUST;
         const pulley = [4, 6];
-        const towerX = -102;
+        const towerLeft = -116;
         const buckle = transformTorsoPoint([-9, -1]);
         const beltPad = createCurvePath(
             [
@@ -99,9 +86,9 @@ export const createHipThrustMachine =
             ].map(transformTorsoPoint),
         );
         return [
-            createStackTower({ x: towerX, height: 82, lift: Math.max(0, getDistance(pulley, buckle) - 22) * 0.7 }),
-            createCable({ points: [[towerX + TOWER_HALF_WIDTH, 6], pulley] }),
-            createTube([towerX - TOWER_HALF_WIDTH, 2], [68, 2]),
+            createTower({ left: towerLeft, height: 82, lift: Math.max(0, getDistance(pulley, buckle) - 22) * 0.7 }),
+            createCable({ points: [[towerLeft + TOWER_WIDTH, 6], pulley] }),
+            createTube([towerLeft, 2], [68, 2]),
             createTube([pivot[0] - 16, 2], pivot, [pivot[0] + 4, 2]),
             createPad({ from: transformTorsoPoint([-10, 54]), to: transformTorsoPoint([-10.5, 20]), thickness: 8 }),
             createPulley({ position: pivot }),
@@ -132,10 +119,10 @@ export const createLowRopeCable =
             interpolatePoint(near.palm, pulley, distance / cableLength),
         );
         const rope = createLinePath([clip, ropeEnd]);
-        const towerX = pulley[0] - TOWER_HALF_WIDTH - 4;
+        const towerLeft = pulley[0] - TOWER_WIDTH - 4;
         return [
-            createStackTower({ x: towerX, height: 166, lift: Math.max(0, cableLength - restLength) / 2 }),
-            createTube([towerX - TOWER_HALF_WIDTH, 2], [pulley[0] + 6, 2]),
+            createTower({ left: towerLeft, height: 166, lift: Math.max(0, cableLength - restLength) / 2 }),
+            createTube([towerLeft, 2], [pulley[0] + 6, 2]),
             createCable({ points: [pulley, clip], layer: 'betweenLegs' }),
             createPulley({ position: pulley, layer: 'betweenLegs' }),
             {

@@ -1,16 +1,16 @@
-import { getHeading } from '../drawing/geometry.mjs';
+import { getHeading, getPlanarDistance } from '../drawing/geometry.mjs';
 import { PALETTE, shadeColor, tintColor } from '../drawing/palette.mjs';
 import { createLinePath, drawCircle, drawRectangle, strokePath, transformGroup } from '../drawing/svg.mjs';
 import { SIDES } from '../rig/skeleton.mjs';
 
-// Primitives that give all gym equipment one style. Each returns a PropPart, and `layer` sets its drawing order.
+// Primitives that give all gym equipment one style.
 
 const STACK_PLATE = { width: 20, height: 4.6, count: 9, liftedCount: 4 };
 const STACK_BASE_HEIGHT = 6;
+export const TOWER_WIDTH = 28;
 
 /** A transform whose origin is `from` and whose x axis points at `to`. */
 const getSegmentTransform = (from, to) => ({ position: from, angle: getHeading(from, to) - 90 });
-const getPlanarLength = (from, to) => Math.hypot(to[0] - from[0], to[1] - from[1]);
 
 /** Steel tubing through `points`. A tube that lies on the floor has y = 2. */
 export const createFrame = ({ points, width = 4, layer = 'background' }) => ({
@@ -18,13 +18,16 @@ export const createFrame = ({ points, width = 4, layer = 'background' }) => ({
     [layer]: strokePath(createLinePath(points), PALETTE.steel, width),
 });
 
+/** `createFrame` with its default width and layer. */
+export const createTube = (...points) => createFrame({ points });
+
 /** A pad whose supporting face runs from `from` to `to`. Its body is to the right of that direction: below a left-to-right face. */
-export const createPad = ({ from, to, thickness = 7, color = PALETTE.upholstery, layer = 'background' }) => ({
+export const createPad = ({ from, to, thickness = 7, color = PALETTE.upholstery }) => ({
     surfaces: [[from, to]],
-    [layer]: transformGroup(
+    background: transformGroup(
         getSegmentTransform(from, to),
-        drawRectangle(0, -thickness, getPlanarLength(from, to), thickness, 2.6, shadeColor(color, 0.2)),
-        drawRectangle(0, -thickness * 0.65, getPlanarLength(from, to), thickness * 0.65, 2.2, color),
+        drawRectangle(0, -thickness, getPlanarDistance(from, to), thickness, 2.6, shadeColor(color, 0.2)),
+        drawRectangle(0, -thickness * 0.65, getPlanarDistance(from, to), thickness * 0.65, 2.2, color),
     ),
 });
 
@@ -32,10 +35,10 @@ export const createPad = ({ from, to, thickness = 7, color = PALETTE.upholstery,
 export const createFootplate = (options) => createPad({ thickness: 4, color: PALETTE.iron, ...options });
 
 /** A cylindrical pad seen from its end. */
-export const createRoller = ({ position, radius = 5.5, layer = 'overTorso' }) => ({
-    [layer]: [
-        drawCircle(position, radius, shadeColor(PALETTE.upholstery, 0.2)),
-        drawCircle(position, radius - 1.2, PALETTE.upholstery),
+export const createRoller = ({ position }) => ({
+    overTorso: [
+        drawCircle(position, 5.5, shadeColor(PALETTE.upholstery, 0.2)),
+        drawCircle(position, 4.3, PALETTE.upholstery),
         drawCircle(position, 1.5, tintColor(PALETTE.steel, 0.4)),
     ],
 });
@@ -51,17 +54,16 @@ export const createLever = ({ pivot, end, layer = 'background' }) => [
 ];
 
 /** A grip centered on `position`; `angle` 0 is level and 90 is upright. */
-export const createHandle = ({ position, angle = 90, length = 15, layer = 'near', heldBy = SIDES }) => ({
-    heldBy,
-    [layer]: transformGroup({ position, angle }, drawRectangle(-length / 2, -1.6, length, 3.2, 1.6, PALETTE.iron)),
+export const createHandle = ({ position, angle = 90, length = 15 }) => ({
+    heldBy: SIDES,
+    near: transformGroup({ position, angle }, drawRectangle(-length / 2, -1.6, length, 3.2, 1.6, PALETTE.iron)),
 });
 
 export const createCable = ({ points, layer = 'background' }) => ({
     [layer]: strokePath(createLinePath(points), PALETTE.iron, 1.1),
 });
 
-/** A weight stack centered on `x`, with guide rods up to `height`. Its upper plates are raised by `lift` centimeters. */
-export const createWeightStack = ({ x, height, lift = 0 }) => {
+const createWeightStack = ({ x, height, lift }) => {
     const { width, height: plateHeight, count, liftedCount } = STACK_PLATE;
     const firstLiftedIndex = count - liftedCount;
     const getPlateY = (index) => STACK_BASE_HEIGHT + index * plateHeight + (index >= firstLiftedIndex ? lift : 0);
@@ -81,5 +83,15 @@ export const createWeightStack = ({ x, height, lift = 0 }) => {
                 drawCircle([x, getPlateY(firstLiftedIndex) + 2], 1.4, PALETTE.ochre),
             ],
         },
+    ];
+};
+
+/** A framed weight stack whose upper plates are raised by `lift` centimeters. */
+export const createTower = ({ left, height, lift }) => {
+    const [x, right] = [left + TOWER_WIDTH / 2, left + TOWER_WIDTH];
+    return [
+        createWeightStack({ x, height, lift }),
+        createTube([left, 2], [left, height], [right, height], [right, 2], [left, 2]),
+        createPulley({ position: [x, height - 3] }),
     ];
 };

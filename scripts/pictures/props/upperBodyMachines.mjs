@@ -1,37 +1,31 @@
-import { addVectors, createTransform, getHeading, interpolatePoint } from '../drawing/geometry.mjs';
+import { addVectors, createTransform, getHeading, getPlanarDistance, interpolatePoint } from '../drawing/geometry.mjs';
 import { PALETTE, shadeColor, tintColor } from '../drawing/palette.mjs';
 import { createLinePath, drawCircle, drawRectangle, strokePath, transformGroup } from '../drawing/svg.mjs';
 import { SIDES } from '../rig/skeleton.mjs';
-import { SEAT_HEIGHT } from './home.mjs';
+import { SEAT_HEIGHT } from './furniture.mjs';
 import {
+    TOWER_WIDTH,
     createCable,
     createFootplate,
-    createFrame,
     createHandle,
     createLever,
     createPad,
     createPulley,
     createRoller,
-    createWeightStack,
+    createTower,
+    createTube,
 } from './machineParts.mjs';
 
 // Side views. A seated machine expects the hip at x = 0.
 
-const TOWER_WIDTH = 28;
 /** The selected plates stay this far above the rest at the start of a repetition. */
 const STACK_CLEARANCE = 3;
 
-const createTubing = (...points) => createFrame({ points });
-const getPlanarDistance = (from, to) => Math.hypot(to[0] - from[0], to[1] - from[1]);
-
-/** A framed weight stack. `travel` is the distance that the handle has moved from its start. */
-const createTower = ({ left, height, travel }) => [
-    createWeightStack({ x: left + TOWER_WIDTH / 2, height, lift: STACK_CLEARANCE + travel / 2 }),
-    createTubing([left, 2], [left, height], [left + TOWER_WIDTH, height], [left + TOWER_WIDTH, 2], [left, 2]),
-];
+/** `travel` is the distance that the handle has moved from its start. */
+const getStackLift = (travel) => STACK_CLEARANCE + travel / 2;
 
 const createSeat = () => [
-    createTubing([8, 2], [8, SEAT_HEIGHT - 5]),
+    createTube([8, 2], [8, SEAT_HEIGHT - 5]),
     createPad({ from: [-13, SEAT_HEIGHT], to: [27, SEAT_HEIGHT] }),
 ];
 
@@ -39,8 +33,8 @@ const createSeat = () => [
 const createSeatWithBackrest = ({ transformTorsoPoint }, uprightX) => {
     const braces = [12, 36].map((y) => transformTorsoPoint([-14, y]));
     return [
-        createTubing([uprightX, 2], [22, 2]),
-        braces.map((brace) => createTubing(brace, [uprightX, brace[1]])),
+        createTube([uprightX, 2], [22, 2]),
+        braces.map((brace) => createTube(brace, [uprightX, brace[1]])),
         createSeat(),
         createPad({ from: transformTorsoPoint([-9.6, 54]), to: transformTorsoPoint([-10.6, -4]) }),
     ];
@@ -53,9 +47,9 @@ export const createChestPressMachine =
         const { palm } = skeleton.near;
         const [uprightX, pivot] = [-32, [34, 152]];
         return [
-            createTower({ left: uprightX - TOWER_WIDTH, height: pivot[1], travel: palm[0] - startX }),
-            createTubing([uprightX, pivot[1]], pivot),
-            createTubing([uprightX, pivot[1] - 18], [uprightX + 18, pivot[1]]),
+            createTower({ left: uprightX - TOWER_WIDTH, height: pivot[1], lift: getStackLift(palm[0] - startX) }),
+            createTube([uprightX, pivot[1]], pivot),
+            createTube([uprightX, pivot[1] - 18], [uprightX + 18, pivot[1]]),
             createSeatWithBackrest(skeleton, uprightX),
             createLever({ pivot, end: addVectors(palm, [0, 10]), layer: 'overTorso' }),
             createHandle({ position: palm, length: 22 }),
@@ -75,7 +69,7 @@ export const createShoulderPressMachine =
             [12, 0],
         ].map(createTransform(palm, angle));
         return [
-            createTower({ left: uprightX - TOWER_WIDTH, height: pivot[1], travel: palm[1] - startY }),
+            createTower({ left: uprightX - TOWER_WIDTH, height: pivot[1], lift: getStackLift(palm[1] - startY) }),
             createSeatWithBackrest(skeleton, uprightX),
             createLever({ pivot, end: leverEnd }),
             { background: strokePath(createLinePath([leverEnd, handleEnd, palm]), PALETTE.iron, 3.4) },
@@ -89,8 +83,8 @@ const createPulldownBar = ({ near, far }) => {
     const drawBarHalf = (points) => strokePath(createLinePath(points), PALETTE.iron, 2.6);
     return {
         heldBy: SIDES,
-        far: drawBarHalf([getBarPoint(0.5), getBarPoint(1.2), getBarPoint(1.5, 4)]),
-        near: drawBarHalf([getBarPoint(0.5), getBarPoint(-0.2), getBarPoint(-0.5, 5)]),
+        far: drawBarHalf([getBarPoint(0.5), getBarPoint(1.25), getBarPoint(1.45, 3)]),
+        near: drawBarHalf([getBarPoint(0.5), getBarPoint(-0.25), getBarPoint(-0.45, 3)]),
     };
 };
 
@@ -99,15 +93,15 @@ export const createPulldownMachine =
     ({ startY }) =>
     (skeleton) => {
         const { near, far } = skeleton;
-        const [uprightX, height] = [62, 180];
-        const pulley = [13, height - 3];
+        const [uprightX, height] = [58, 180];
+        const pulley = [9, height - 3];
         const roller = addVectors(near.knee, [-9, 11.5]);
         return [
-            createTower({ left: uprightX, height, travel: startY - near.palm[1] }),
-            createTubing([pulley[0], height], [uprightX, height]),
-            createTubing([uprightX - 18, height], [uprightX, height - 18]),
-            createTubing([-10, 2], [uprightX, 2]),
-            createTubing([8, 30], [roller[0], 30], roller),
+            createTower({ left: uprightX, height, lift: getStackLift(startY - near.palm[1]) }),
+            createTube([pulley[0], height], [uprightX, height]),
+            createTube([uprightX - 18, height], [uprightX, height - 18]),
+            createTube([-10, 2], [uprightX, 2]),
+            createTube([8, 30], [roller[0], 30], roller),
             createSeat(),
             createRoller({ position: roller }),
             createCable({ points: [addVectors(pulley, [-3, 0]), interpolatePoint(near.palm, far.palm, 0.5)] }),
@@ -120,8 +114,8 @@ export const createPulldownMachine =
 export const createSeatedRowMachine =
     ({ benchHeight, startX }) =>
     ({ near: { palm, heel, ball } }) => {
-        const uprightX = 92;
-        const pulley = [uprightX - 4, 68];
+        const uprightX = 80;
+        const pulley = [uprightX - 1, 72];
         const transformHandlePoint = createTransform(palm, getHeading(palm, pulley) - 90);
         const [top, bottom, apex] = [
             transformHandlePoint([0, 7]),
@@ -130,11 +124,11 @@ export const createSeatedRowMachine =
         ];
         const getSolePoint = (fraction) => interpolatePoint(heel, ball, fraction);
         return [
-            createTower({ left: uprightX, height: 124, travel: startX - palm[0] }),
-            createTubing([-14, 2], [uprightX, 2]),
-            [-8, 28].map((x) => createTubing([x, 2], [x, benchHeight - 5])),
-            createPad({ from: [-18, benchHeight], to: [38, benchHeight] }),
-            createTubing(addVectors(getSolePoint(0.5), [3, -1]), [uprightX - 6, 2]),
+            createTower({ left: uprightX, height: 118, lift: getStackLift(startX - palm[0]) }),
+            createTube([-8, 2], [uprightX, 2]),
+            [-6, 26].map((x) => createTube([x, 2], [x, benchHeight - 5])),
+            createPad({ from: [-15, benchHeight], to: [38, benchHeight] }),
+            createTube(addVectors(getSolePoint(0.5), [3, -1]), [uprightX, 10]),
             createFootplate({ from: getSolePoint(-0.3), to: getSolePoint(1.6) }),
             createCable({ points: [pulley, apex], layer: 'overTorso' }),
             createPulley({ position: pulley, layer: 'overTorso' }),
@@ -150,7 +144,11 @@ export const createCuffCableMachine =
         const ring = createTransform(cuff.position, cuff.angle)([6, 0]);
         const uprightX = pulley[0] + 4;
         return [
-            createTower({ left: uprightX, height: 174, travel: getPlanarDistance(pulley, ring) - startLength }),
+            createTower({
+                left: uprightX,
+                height: 174,
+                lift: getStackLift(getPlanarDistance(pulley, ring) - startLength),
+            }),
             { background: drawRectangle(uprightX - 3.5, pulley[1] - 8, 7, 16, 1.5, PALETTE.iron) },
             createCable({ points: [pulley, ring], layer: 'foreground' }),
             createPulley({ position: pulley, layer: 'foreground' }),

@@ -15,6 +15,9 @@ import { joinMarkup } from '../drawing/svg.mjs';
 const LAYER_NAMES = ['background', 'far', 'betweenLegs', 'overTorso', 'near', 'foreground'];
 const FLOOR_HALF_WIDTH = 1000;
 
+export const createLevelSurface = (left, right, y) => [left, right].map((x) => [x, y]);
+export const createUprightSurface = (x, height) => [0, height].map((y) => [x, y]);
+
 const resolveProp = (prop, skeleton) => {
     if (typeof prop === 'function') return resolveProp(prop(skeleton), skeleton);
     return Array.isArray(prop) ? prop.flatMap((child) => resolveProp(child, skeleton)) : [prop];
@@ -25,7 +28,7 @@ export const resolveEnvironment = ({ props = [] }, skeleton) => {
     const parts = resolveProp(props, skeleton);
     const collectField = (field) => parts.flatMap((part) => part[field] ?? []);
     const floorHeight = Math.max(0, ...collectField('floorHeight'));
-    const floor = [-FLOOR_HALF_WIDTH, FLOOR_HALF_WIDTH].map((x) => [x, floorHeight]);
+    const floor = createLevelSurface(-FLOOR_HALF_WIDTH, FLOOR_HALF_WIDTH, floorHeight);
     return {
         floorHeight,
         layers: Object.fromEntries(LAYER_NAMES.map((name) => [name, joinMarkup(collectField(name))])),

@@ -7,39 +7,43 @@ const easeOut = (time) => 1 - (1 - time) ** 2;
 // Part linear: a pure cosine spends several of the few frames on movements too small to see.
 const easeInOut = (time) => interpolateNumber(time, (1 - Math.cos(Math.PI * time)) / 2, 0.6);
 
+/** `phases`, then the same timing from `end` back to `start`. */
+const addReturnPhases = (phases) => [...phases, ...phases.map((phase) => ({ ...phase, to: 1 - phase.to }))];
+
 /**
- * The two phases of each loop: `start` to `end`, then back. `delayMs` is the duration of one frame, and `pauseMs`
- * is added to the first frame of the phase.
+ * The phases of each loop. A phase runs from the progress at which the previous one ended to `to`. `delayMs` is the
+ * duration of one frame, and `pauseMs` is added to the first. `isLanding` marks a phase that starts with an impact.
  */
 const MOTION_PHASES = {
     lift: [
-        { frameCount: 14, delayMs: 85, pauseMs: 600, applyEasing: easeInOut },
-        { frameCount: 14, delayMs: 85, pauseMs: 450, applyEasing: easeInOut },
+        { to: 1, frameCount: 14, delayMs: 85, pauseMs: 600, applyEasing: easeInOut },
+        { to: 0, frameCount: 14, delayMs: 85, pauseMs: 450, applyEasing: easeInOut },
     ],
     balance: [
-        { frameCount: 10, delayMs: 110, pauseMs: 600, applyEasing: easeInOut },
-        { frameCount: 13, delayMs: 190, pauseMs: 2000, applyEasing: easeInOut },
+        { to: 1, frameCount: 10, delayMs: 110, pauseMs: 600, applyEasing: easeInOut },
+        { to: 0, frameCount: 13, delayMs: 190, pauseMs: 2000, applyEasing: easeInOut },
     ],
     impact: [
-        { frameCount: 6, delayMs: 40, pauseMs: 450, applyEasing: easeIn },
-        { frameCount: 14, delayMs: 70, pauseMs: 750, applyEasing: easeInOut },
+        { to: 1, frameCount: 6, delayMs: 40, pauseMs: 450, applyEasing: easeIn },
+        { to: 0, frameCount: 14, delayMs: 70, pauseMs: 750, applyEasing: easeInOut, isLanding: true },
     ],
+    stomp: addReturnPhases([
+        { to: 1 / 2, frameCount: 5, delayMs: 45, pauseMs: 350, applyEasing: easeIn },
+        { to: 1, frameCount: 9, delayMs: 80, pauseMs: 700, applyEasing: easeInOut, isLanding: true },
+    ]),
     jump: [
-        { frameCount: 10, delayMs: 45, pauseMs: 900, applyEasing: easeOut },
-        { frameCount: 10, delayMs: 40, pauseMs: 0, applyEasing: easeIn },
+        { to: 1 / 4, frameCount: 5, delayMs: 85, pauseMs: 1100, applyEasing: easeInOut },
+        { to: 1, frameCount: 8, delayMs: 50, pauseMs: 60, applyEasing: easeOut },
+        { to: 1 / 4, frameCount: 8, delayMs: 50, pauseMs: 0, applyEasing: easeIn },
+        { to: 0, frameCount: 6, delayMs: 85, pauseMs: 200, applyEasing: easeInOut },
     ],
-    leap: [
-        { frameCount: 12, delayMs: 50, pauseMs: 700, applyEasing: easeLinear },
-        { frameCount: 12, delayMs: 50, pauseMs: 700, applyEasing: easeLinear },
-    ],
-    alternate: [
-        { frameCount: 14, delayMs: 65, pauseMs: 100, applyEasing: easeInOut },
-        { frameCount: 14, delayMs: 65, pauseMs: 100, applyEasing: easeInOut },
-    ],
-    cycle: [
-        { frameCount: 13, delayMs: 65, pauseMs: 0, applyEasing: easeLinear },
-        { frameCount: 13, delayMs: 65, pauseMs: 0, applyEasing: easeLinear },
-    ],
+    leap: addReturnPhases([
+        { to: 1 / 8, frameCount: 3, delayMs: 90, pauseMs: 800, applyEasing: easeInOut },
+        { to: 7 / 8, frameCount: 10, delayMs: 55, pauseMs: 60, applyEasing: easeLinear },
+        { to: 1, frameCount: 3, delayMs: 100, pauseMs: 160, applyEasing: easeInOut },
+    ]),
+    alternate: addReturnPhases([{ to: 1, frameCount: 14, delayMs: 65, pauseMs: 100, applyEasing: easeInOut }]),
+    cycle: addReturnPhases([{ to: 1, frameCount: 13, delayMs: 65, pauseMs: 0, applyEasing: easeLinear }]),
 };
 
 export const MOTION_TYPES = [...Object.keys(MOTION_PHASES), 'hold'];
@@ -52,6 +56,8 @@ export const hasLoop = ({ motion, drawCloseUp }) => motion !== 'hold' && !drawCl
  * @property {number} progress 0 at `start`, 1 at `end`.
  * @property {number} floorOffset Centimeters that the floor has scrolled under a walking figure.
  * @property {number} [delayMs]
+ * @property {boolean} [isReturning] Whether the figure is moving towards `start`.
+ * @property {boolean} [isLanding] Whether this is the moment of an impact.
  */
 
 /** @returns {Frame[]} The two positions of the still: by default, `start` and `end`. */
@@ -62,13 +68,15 @@ export const listStillFrames = (picture) =>
         floorOffset: 0,
     }));
 
-const listPhaseFrames = (picture, { frameCount, delayMs, pauseMs, applyEasing }, isReturning) =>
+const listPhaseFrames = (picture, from, { to, frameCount, delayMs, pauseMs, applyEasing, isLanding = false }) =>
     Array.from({ length: frameCount }, (_, index) => {
-        const amount = applyEasing(index / frameCount);
-        const progress = isReturning ? 1 - amount : amount;
+        const progress = interpolateNumber(from, to, applyEasing(index / frameCount));
+        const isReturning = to < from;
         return {
             skeleton: getSkeleton(picture, progress, isReturning),
             progress,
+            isReturning,
+            isLanding: isLanding && index === 0,
             delayMs: delayMs + (index === 0 ? pauseMs : 0),
         };
     });
@@ -76,7 +84,7 @@ const listPhaseFrames = (picture, { frameCount, delayMs, pauseMs, applyEasing },
 /** @returns {Frame[]} One repetition. */
 export const listLoopFrames = (picture) => {
     const { motion = 'lift', strideLength = 0 } = picture;
-    const [outwardPhase, returnPhase] = MOTION_PHASES[motion];
-    const frames = [...listPhaseFrames(picture, outwardPhase, false), ...listPhaseFrames(picture, returnPhase, true)];
+    const phases = MOTION_PHASES[motion];
+    const frames = phases.flatMap((phase, index) => listPhaseFrames(picture, phases.at(index - 1).to, phase));
     return frames.map((frame, index) => ({ ...frame, floorOffset: (strideLength * index) / frames.length }));
 };

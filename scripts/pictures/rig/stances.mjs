@@ -16,13 +16,13 @@ export const PRONE_ON_MAT = {
     feet: { angles: [-83, -93], pitch: 152 },
     hands: { position: [-10.2, 4.1], pole: [0, 0, 1], heading: -90, shape: 'flat', isMirrored: true },
 };
-/** Hinged in a split stance, with the near arm hanging and the far hand on a seat whose edge is at x = 50. */
+/** Hinged in a split stance, with the near arm hanging and the far hand on a seat whose edge is at x = 48. */
 export const SUPPORTED_ROW_STANCE = {
     position: [-11, 82],
     lean: 74,
     neckFlexion: -4,
-    nearFoot: { position: [-29, 0] },
-    farFoot: { position: [3, 0] },
+    nearFoot: { position: [-24, 0] },
+    farFoot: { position: [4, 0] },
     nearHand: { angles: [-2, -1] },
-    farHand: { position: [59, 46.6], heading: 90, shape: 'flat' },
+    farHand: { position: [58, 46.6], heading: 90, shape: 'flat' },
 };

@@ -1,6 +1,6 @@
 import { addVectors, getDistance, getHeading, rotateVector } from '../drawing/geometry.mjs';
 import { PALETTE, tintColor } from '../drawing/palette.mjs';
-import { fillPath, formatPoint, joinMarkup, strokePath, transformGroup } from '../drawing/svg.mjs';
+import { drawCircle, fillPath, formatPoint, joinMarkup, strokePath, transformGroup } from '../drawing/svg.mjs';
 import { drawArrow } from './guides.mjs';
 
 /** Marks a stretched muscle. `span` is two fractions along `bone`, and `offset` is centimeters in front of it. */
@@ -24,3 +24,14 @@ export const drawCircularArrow = ({ center, radius }) => {
         drawArrow({ from: arcEnd, to: tip, curvature: -radius * 0.06 }),
     );
 };
+
+/** The symbol of a timed test, centered on `position`. */
+export const drawStopwatch = (position) =>
+    transformGroup(
+        { position },
+        strokePath('M0 10V14M-3 14.5H3M7.5 7.5L10 10', PALETTE.accent, 2.4),
+        drawCircle([0, 0], 11, PALETTE.accent),
+        drawCircle([0, 0], 8.8, PALETTE.white),
+        fillPath('M0 0V7A7 7 0 0 0 6.06-3.5Z', PALETTE.cue),
+        drawCircle([0, 0], 1.3, PALETTE.accent),
+    );

@@ -39,9 +39,4 @@ export const CUES = {
         drawAlignmentLine(transformTorsoPoint([-18, -74]), transformTorsoPoint([-18, 66])),
     shoulderToKnee: ({ near }) => drawAlignmentLine(near.shoulder, interpolatePoint(near.shoulder, near.knee, 1.2)),
     heelImpact: ({ near }) => drawImpactMarks(near.heel, -1),
-    footImpact: ({ near, view }) =>
-        joinMarkup(
-            drawImpactMarks(near.heel, -1),
-            drawImpactMarks(addVectors(near.ball, [view === 'front' ? 1.5 : 11, 0]), 1),
-        ),
 };

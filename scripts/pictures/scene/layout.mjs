@@ -70,13 +70,24 @@ const arrangeInColumn = (start, end, union) => {
     return { viewport: fitWithGap(gap), endOffset: [0, start.bottom - gap - end.height - end.bottom] };
 };
 
-/** Arranges the two panels in a row or a column, whichever shows the figure larger. */
+/** A row or a column, whichever shows the figure larger. */
+const arrangeAutomatically = async (startPanel, endPanel) => {
+    const bounds = await Promise.all([startPanel, endPanel, startPanel + endPanel].map(measureBounds));
+    const [row, column] = [arrangeInRow(...bounds), arrangeInColumn(...bounds)];
+    return column.viewport.height < row.viewport.height ? column : row;
+};
+
+const arrangeAtOffset = async (startPanel, endPanel, endOffset) => {
+    const bounds = await measureBounds(startPanel + transformGroup({ position: endOffset }, endPanel));
+    return { viewport: fitViewport(bounds), endOffset };
+};
+
 export const composeStill = async (picture) => {
     if (picture.drawCloseUp) return { markup: picture.drawCloseUp(CAST[picture.woman]), viewport: CLOSE_UP_VIEWPORT };
     const [startPanel, endPanel] = drawStillPanels(picture);
-    const bounds = await Promise.all([startPanel, endPanel, startPanel + endPanel].map(measureBounds));
-    const [row, column] = [arrangeInRow(...bounds), arrangeInColumn(...bounds)];
-    const { viewport, endOffset } = column.viewport.height < row.viewport.height ? column : row;
+    const { viewport, endOffset } = picture.endOffset
+        ? await arrangeAtOffset(startPanel, endPanel, picture.endOffset)
+        : await arrangeAutomatically(startPanel, endPanel);
     return { markup: startPanel + transformGroup({ position: endOffset }, endPanel), viewport };
 };
 

@@ -57,15 +57,15 @@ export const drawStillPanels = (picture) => {
     const [, { skeleton: end }] = listStillFrames(endPicture);
     return [
         joinMarkup(drawScene(startPicture, start), arrows.map(drawArrow)),
-        joinMarkup(drawScene(endPicture, end), drawCue?.(end)),
+        joinMarkup(drawScene(endPicture, end), drawCue?.(end, { isReturning: false })),
     ];
 };
 
 /** One loop frame, in world coordinates. An impact shows its cue at the landing. */
-export const drawLoopFrame = (picture, { skeleton, progress, floorOffset }) => {
-    const { motion, strideLength, drawCue } = picture;
+export const drawLoopFrame = (picture, { skeleton, floorOffset, isLanding, isReturning }) => {
+    const { strideLength, drawCue } = picture;
     return joinMarkup(
         drawScene(picture, skeleton, strideLength && drawWalkway(strideLength, floorOffset)),
-        motion === 'impact' && progress === 1 && drawCue?.(skeleton),
+        isLanding && drawCue?.(skeleton, { isReturning }),
     );
 };
