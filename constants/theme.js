@@ -85,3 +85,4 @@ export const TOUCH_SIZE = 48;
 export const ROW_HEIGHT = 56;
 export const TAB_BAR_HEIGHT = 64;
 export const MOTION_MS = 250;
+export const DOUBLE_TAP_MS = 300;

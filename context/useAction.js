@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
+import { DOUBLE_TAP_MS } from '../constants/theme';
 import { useTapShield } from './TapShieldContext';
-
-export const DOUBLE_TAP_MS = 300;
 
 /**
  * Runs an async action and keeps its error for an ErrorNotice.
@@ -31,7 +30,7 @@ export const useAction = (action) => {
  * `staysInPlace` is for a button that is still there afterwards, and leaves the rest of the screen usable.
  */
 export const useSubmit = (action, { staysInPlace = false } = {}) => {
-    const blockTapsUntil = useTapShield();
+    const raiseShield = useTapShield();
     const { run, ...status } = useAction(action);
     const isLockedRef = useRef(false);
 
@@ -39,7 +38,7 @@ export const useSubmit = (action, { staysInPlace = false } = {}) => {
         if (isLockedRef.current) return false;
         isLockedRef.current = true;
         const doubleTapWindow = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
-        if (!staysInPlace) blockTapsUntil(doubleTapWindow);
+        if (!staysInPlace) raiseShield();
         const hasSucceeded = await run(...args);
         if (hasSucceeded) await doubleTapWindow;
         isLockedRef.current = false;

@@ -11,10 +11,10 @@ const COMMON_DUMBBELLS = {
     lb: [2, 3, 5, 8, 10, 12, 15, 20, 25, 30, 35, 40, 45, 50],
 };
 
-export const parseEquipment = ({ equipment }) =>
+export const parseEquipmentAnswer = ({ equipment }) =>
     equipment.length > 0 ? { changes: { equipment } } : { error: 'Choose at least one. "None" is fine.' };
 
-export const parseExperience = ({ experience }) =>
+export const parseExperienceAnswer = ({ experience }) =>
     experience ? { changes: { experience } } : { error: 'Choose the one that is closest.' };
 
 export const parseStepTarget = ({ stepTarget }) => {

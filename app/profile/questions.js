@@ -1,4 +1,9 @@
-import { parseWeights, parseEquipment, parseExperience, parseStepTarget } from '../../training/profileAnswers';
+import {
+    parseWeights,
+    parseEquipmentAnswer,
+    parseExperienceAnswer,
+    parseStepTarget,
+} from '../../training/profileAnswers';
 import { EquipmentFields, ExperienceFields, ImpactFields, JointFields, SessionsPerWeekFields } from './choiceFields';
 import { StepSyncFields, StepTargetFields } from './stepFields';
 import WeightsFields from './WeightsFields';
@@ -20,7 +25,7 @@ export const QUESTIONS = {
         title: 'What do you have to train with?',
         hint: 'Choose all that apply.',
         Fields: EquipmentFields,
-        parse: parseEquipment,
+        parse: parseEquipmentAnswer,
     },
     weights: {
         title: 'Which weights do you own?',
@@ -33,7 +38,7 @@ export const QUESTIONS = {
         title: 'Have you lifted before?',
         hint: 'This sets your exercises and starting weights.',
         Fields: ExperienceFields,
-        parse: parseExperience,
+        parse: parseExperienceAnswer,
     },
     sessionsPerWeek: {
         title: 'How many sessions a week?',

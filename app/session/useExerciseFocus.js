@@ -1,8 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { SPACE } from '../../constants/theme';
+import { DOUBLE_TAP_MS, SPACE } from '../../constants/theme';
 import { useStores } from '../../context/StoresContext';
-import { DOUBLE_TAP_MS } from '../../context/useAction';
 import { findCurrentExercise, findUnfinishedExercise } from '../../training/session/sets';
 
 /** Which exercise is open and which has just been finished, and the scrolling that keeps them in view. */

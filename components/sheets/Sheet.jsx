@@ -3,6 +3,7 @@ import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
+import { TapShield } from '../../context/TapShieldContext';
 import { useTheme, useThemedStyles } from '../../context/ThemeContext';
 import Heading from '../base/Heading';
 import Button from '../controls/Button';
@@ -78,6 +79,7 @@ const Sheet = ({ title, onClose, hasUnsavedInput, list, footer, children }) => {
                     )}
                     {hasPinnedEnds && footerElement}
                 </ActionSheet>
+                <TapShield key={title} />
             </GestureHandlerRootView>
         </Modal>
     );

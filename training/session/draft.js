@@ -14,7 +14,7 @@ const markAllSetsDone = (sessionExercise) => ({
 });
 
 // A load chosen in the summary answered the sets as they were, so an edit withdraws it.
-const updateExercise = (draft, sessionExerciseId, update) => ({
+const changeDraftExercise = (draft, sessionExerciseId, update) => ({
     ...draft,
     exercises: draft.exercises.map((exercise) =>
         exercise.id === sessionExerciseId ? { ...update(exercise), chosenNextLoad: null } : exercise,
@@ -42,7 +42,7 @@ export const createDraft = (context, createId) => {
 };
 
 export const editDraftSet = (draft, sessionExerciseId, setNo, changes) =>
-    updateExercise(draft, sessionExerciseId, (exercise) => ({
+    changeDraftExercise(draft, sessionExerciseId, (exercise) => ({
         ...exercise,
         sets: exercise.sets.map((set) => (set.setNo === setNo ? { ...set, ...changes } : set)),
     }));
@@ -51,7 +51,7 @@ const renumberDoneSets = (sets) => sets.filter((set) => set.done).map((set, inde
 
 /** Adds a copy of the last done set. */
 export const addDraftSet = (draft, sessionExerciseId) =>
-    updateExercise(draft, sessionExerciseId, (exercise) => {
+    changeDraftExercise(draft, sessionExerciseId, (exercise) => {
         const sets = renumberDoneSets(exercise.sets);
         const prescribedSet = createPrescribedSet(exercise, sets.length + 1);
         const { reps, load, seconds } = sets.at(-1) ?? prescribedSet;
@@ -59,7 +59,7 @@ export const addDraftSet = (draft, sessionExerciseId) =>
     });
 
 export const removeDraftSet = (draft, sessionExerciseId, setNo) =>
-    updateExercise(draft, sessionExerciseId, (exercise) => ({
+    changeDraftExercise(draft, sessionExerciseId, (exercise) => ({
         ...exercise,
         sets: renumberDoneSets(exercise.sets.filter((set) => set.setNo !== setNo)),
     }));
