@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addDays } from 'date-fns/addDays';
-import { feedback } from '../device/feedback';
 import { createId } from '../device/ids';
 import { openObservedConnection } from './observedConnection';
 import { platform } from './platform';
@@ -21,6 +20,5 @@ export const services = {
     openConnection: openObservedConnection,
     clock,
     createId,
-    feedback,
     ...platform.services,
 };

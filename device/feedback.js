@@ -15,8 +15,6 @@ const playChimeSound = async () => {
 };
 
 const runEffect = async (effect) => {
-    // Browsers log an error for sound or vibration before the first user gesture.
-    if (navigator.userActivation?.hasBeenActive === false) return;
     try {
         await effect();
     } catch {

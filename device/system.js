@@ -16,8 +16,7 @@ const useFontScale = () => useWindowDimensions().fontScale;
 /** @type {import('../services/services').System} */
 export const system = {
     subscribeToForeground,
-    // react-native-web does not define Linking.openSettings.
-    openSettings: async () => Linking.openSettings?.(),
+    openSettings: () => Linking.openSettings(),
     openUrl: (url) => Linking.openURL(url),
     getDefaultUnits,
     useFontScale,

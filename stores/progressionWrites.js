@@ -24,7 +24,7 @@ const saveNextState = (connection, { sessionExercise, session, profile }) => {
 /** Runs the progression step of each lift in a session that has just been finished. */
 export const applyProgression = async (connection, session) => {
     const profile = await selectProfile(connection);
-    for (const [exerciseId, sessionExercise] of indexDoneLifts(session.exercises)) {
+    for (const sessionExercise of indexDoneLifts(session.exercises).values()) {
         await saveNextState(connection, { sessionExercise, session, profile });
     }
 };

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { FlatList } from 'react-native-actions-sheet';
 import SearchField from '../../components/controls/SearchField';
 import EmptyState from '../../components/feedback/EmptyState';
 import Sheet from '../../components/sheets/Sheet';

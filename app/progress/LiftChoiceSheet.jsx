@@ -1,4 +1,5 @@
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { FlatList } from 'react-native-actions-sheet';
 import Text from '../../components/base/Text';
 import OptionCard from '../../components/controls/OptionCard';
 import Sheet from '../../components/sheets/Sheet';

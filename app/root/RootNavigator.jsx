@@ -10,6 +10,9 @@ import { ROUTES_BY_STAGE } from './routes';
 
 const Stack = createNativeStackNavigator();
 
+// From iOS 26, swiping back works from anywhere by default, which competes with dragging the dial.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const useStage = () => {
     const profileState = useStores().profile.state;
     const isDisclaimerSeen = useStore(profileState, (state) => state.isDisclaimerSeen);
@@ -37,7 +40,7 @@ const RootNavigator = () => {
     const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.canvas } };
     return (
         <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
-            <Stack.Navigator screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}>
+            <Stack.Navigator screenOptions={{ ...SCREEN_OPTIONS, animation: isMotionReduced ? 'none' : 'default' }}>
                 <Stack.Group navigationKey={stage}>
                     {Object.entries(ROUTES_BY_STAGE[stage]).map(([name, getComponent]) => (
                         <Stack.Screen key={name} name={name} getComponent={getComponent} />

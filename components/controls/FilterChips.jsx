@@ -21,7 +21,8 @@ const FilterChips = ({ allLabel, labels, ...groupProps }) => (
 
 const styles = StyleSheet.create({
     scroll: { flexGrow: 0, marginHorizontal: -SPACE.l },
-    chips: { flexWrap: 'nowrap', paddingHorizontal: SPACE.l },
+    // Yoga would resolve Row's maxWidth against the screen, leaving nothing to scroll.
+    chips: { flexWrap: 'nowrap', maxWidth: undefined, paddingHorizontal: SPACE.l },
 });
 
 export default FilterChips;

@@ -19,8 +19,9 @@ export const useFocusedInputScroll = () => {
         );
     };
 
-    // Focus and blur events bubble up from the inputs.
+    // Focus events bubble up from the inputs, and would go on through a sheet to the screen under it.
     const onFocus = (event) => {
+        event.stopPropagation();
         focusedInputRef.current = event.target;
     };
     const onBlur = () => {

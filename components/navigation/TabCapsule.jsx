@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { TAB_BAR_HEIGHT } from '../../constants/theme';
 import { useThemedStyles } from '../../context/ThemeContext';
 import Icon from '../base/Icon';
@@ -8,6 +8,9 @@ import { useBottomClearance } from '../layout/ScreenFrame';
 import SessionClock from '../session/SessionClock';
 
 const ICON_SIZE = 24;
+
+// iOS has no trait for `tab`.
+const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
 
 // Five labels fill the width, so they keep their size, as in the system's own tab bars.
 const LABEL_PROPS = { variant: 'label', maxFontSizeMultiplier: 1 };
@@ -24,7 +27,7 @@ const TabCapsule = ({ tabs, selectedName, onSelect }) => {
         return (
             <Touchable
                 key={name}
-                role="tab"
+                role={TAB_ROLE}
                 aria-selected={isSelected}
                 aria-label={clockStartedAt ? `${title}, session open` : title}
                 accessibilityShowsLargeContentViewer

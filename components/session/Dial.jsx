@@ -73,7 +73,8 @@ const Dial = ({ label, positionLabels, index, onChange, children }) => {
         <GestureDetector gesture={Gesture.Race(dragGesture, tapGesture)} touchAction="pan-y">
             <View
                 accessible
-                role="slider"
+                // `role="slider"` maps to no trait on iOS.
+                accessibilityRole="adjustable"
                 aria-label={label}
                 aria-valuemin={0}
                 aria-valuemax={lastIndex}

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
-import ActionSheet from 'react-native-actions-sheet';
+import { Modal, StyleSheet, View } from 'react-native';
+import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { TapShield } from '../../context/TapShieldContext';
@@ -19,7 +19,7 @@ const BACKDROP_PROPS = { 'aria-hidden': true, tabIndex: -1 };
 /**
  * A bottom sheet that is open while it is mounted.
  * With `hasUnsavedInput` it asks before closing. `list` is a virtualized list that takes the
- * place of `children`.
+ * place of `children`: it must be the library's FlatList, or the sheet's pan gesture stops it scrolling on Android.
  */
 const Sheet = ({ title, onClose, hasUnsavedInput, list, footer, children }) => {
     const { isLargeText } = useTheme();
@@ -61,6 +61,8 @@ const Sheet = ({ title, onClose, hasUnsavedInput, list, footer, children }) => {
                 <ActionSheet
                     ref={sheetRef}
                     isModal={false}
+                    // The Modal handles Back. The library's listener outlives an unmounted sheet and would swallow it.
+                    closeOnPressBack={false}
                     animated={!isMotionReduced}
                     disableElevation
                     defaultOverlayOpacity={0.6}

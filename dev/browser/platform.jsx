@@ -1,6 +1,7 @@
 import canvasKitWasm from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { Asset } from 'expo-asset';
 import { createPortal } from 'react-dom';
+import { feedback } from '../../device/feedback';
 import { system } from '../../device/system';
 import { browserFiles } from '../standIns/browserFiles';
 import { emulateFontScale, useFontScale } from './fontScale';
@@ -24,9 +25,18 @@ const prepareCharts = async () => {
     await LoadSkiaWeb({ locateFile: () => Asset.fromModule(canvasKitWasm).uri });
 };
 
+// A browser logs an error for sound or vibration before the first tap, as when a rest ends after a reload.
+const playChime = () => navigator.userActivation.hasBeenActive && feedback.playChime();
+
 emulateFontScale();
 
 export const platform = {
     PanelHost,
-    services: { files: browserFiles, system: { ...system, useFontScale }, TimePicker, prepareCharts },
+    services: {
+        files: browserFiles,
+        feedback: { ...feedback, playChime },
+        system: { ...system, useFontScale, openSettings: async () => {} },
+        TimePicker,
+        prepareCharts,
+    },
 };

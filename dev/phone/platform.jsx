@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Button, Modal, StyleSheet, View } from 'react-native';
+import { feedback } from '../../device/feedback';
 import { files } from '../../device/files';
 import { system } from '../../device/system';
 import TimePicker from '../../device/TimePicker';
@@ -26,4 +27,4 @@ const styles = StyleSheet.create({
     panel: { flex: 1, paddingVertical: 48 },
 });
 
-export const platform = { PanelHost, services: { files, system, TimePicker, prepareCharts: async () => {} } };
+export const platform = { PanelHost, services: { feedback, files, system, TimePicker, prepareCharts: async () => {} } };
