@@ -81,7 +81,7 @@ module.exports = [
         },
     },
     {
-        files: ['test/**', 'scripts/**', 'plugins/**', 'dev/commands/**', '**/*.config.js'],
+        files: ['test/**', 'scripts/**', 'plugins/**', 'dev/{bench,commands,node}/**', '**/*.config.js'],
         languageOptions: { globals: { ...globals.node, ...globals.jest } },
     },
 ];

@@ -10,7 +10,7 @@ module.exports = defineConfig({
     timeout: 120000,
     expect: { timeout: 20000 },
     reporter: 'list',
-    webServer: { command: `node scripts/serve.mjs --port ${port}`, port },
+    webServer: { command: `npx tsx dev/commands/serve.js --port ${port}`, port },
     use: {
         baseURL: `http://localhost:${port}`,
         viewport: { width: 390, height: 844 },

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from './support/fixtures';
 import { findLayoutProblems } from './support/layoutChecks';
 import { TOURS } from './support/tours';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { EFFORT_LEVELS, ENERGY_LEVELS, EXPERIENCE_LEVELS, JOINTS, TRACKS, UNITS } from '../../constants/domain';
 import { describeReason } from '../../training/loads/reasons';
 import { prescribeExercise } from '../../training/planning/prescription';

@@ -116,6 +116,24 @@ export const TOURS = {
         ]);
     },
 
+    Progress: async (tour) => {
+        const { app, page, inspect } = tour;
+        await app.launch({ records: HISTORY });
+        await app.openTab('Progress');
+        await page.locator('canvas').first().waitFor();
+        await inspect();
+        await visitAndLeave(tour, [/^Goblet squat/], 'Close');
+        await visitEach(tour, [/^Report for a clinician/]);
+        await visitAndLeave(tour, [/^From/], 'Close');
+        await app.pressButton('Back');
+        await visitAndLeave(tour, [/^Past sessions/], 'Back');
+        await visitEach(tour, [/^Sit-to-stand, /, /^Edit .*31 December/, 'Delete result']);
+        await app.pressButton('Close');
+        await visitEach(tour, ['Take the test', 'Start timer']);
+        await app.pressButton('Cancel timer');
+        await visitEach(tour, ['Enter a result without the timer']);
+    },
+
     Settings: async (tour) => {
         const { app, inspect } = tour;
         await app.launch({
