@@ -6,7 +6,7 @@ import { DONE_SETS_SQL, SCORE_SQL, UNLOADED_REPS_SQL, VOLUME_SQL } from './setMe
 const PAST_STATUS_SQL = "status IN ('completed', 'abandoned')";
 const WEEK_START_SQL = "date(date, '-6 days', 'weekday 1')";
 
-// Left to itself, SQLite scans all of sessionsByWeek to avoid a sort for GROUP BY weekStart.
+// Without INDEXED BY, SQLite scans all of sessionsByWeek to avoid a sort for GROUP BY weekStart.
 const SESSIONS_BY_DATE_SQL = 'sessions INDEXED BY sessionsByDate';
 
 const PERIOD_SETS_SQL = `${SESSIONS_BY_DATE_SQL} CROSS JOIN ${DONE_SETS_SQL}

@@ -17,6 +17,20 @@ import ReportContents from './ReportContents';
 
 const RANGE_OPTIONS = createRangeOptions(['fourWeeks', 'threeMonths', 'sixMonths', 'oneYear', 'all']);
 
+const ShareButton = ({ period, includesNotes }) => {
+    const { report } = useStores();
+    const submission = useSubmit(() => report.shareReport({ period, includesNotes }), { staysInPlace: true });
+    return (
+        <SubmitButton
+            label="Share PDF"
+            pendingLabel="Preparing…"
+            icon="share-outline"
+            errorFallback="The report could not be made. Please try again."
+            submission={submission}
+        />
+    );
+};
+
 const ReportScreen = ({ navigation }) => {
     const { report } = useStores();
     const today = useToday();
@@ -27,20 +41,12 @@ const ReportScreen = ({ navigation }) => {
 
     const bounds = boundsQuery.data;
     const period = customPeriod ?? (bounds && getRangePeriod(rangeKey, today, bounds));
-    const submission = useSubmit(() => report.shareReport({ period, includesNotes }), { staysInPlace: true });
 
     const screenProps = { overline: 'One or two pages', title: 'Report for a clinician', onBack: navigation.goBack };
     if (!bounds) return <PendingScreen query={boundsQuery} {...screenProps} />;
 
-    const footer = (
-        <SubmitButton
-            label="Share PDF"
-            pendingLabel="Preparing…"
-            icon="share-outline"
-            errorFallback="The report could not be made. Please try again."
-            submission={submission}
-        />
-    );
+    // The key clears the error of an earlier period.
+    const footer = <ShareButton key={`${period.from}/${period.to}`} period={period} includesNotes={includesNotes} />;
     return (
         <Screen footer={footer} {...screenProps}>
             <Text color="inkSoft">

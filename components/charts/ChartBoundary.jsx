@@ -1,7 +1,7 @@
 import { Component } from 'react';
 import Notice from '../feedback/Notice';
 
-/** Replaces a drawing that failed to load (`loadError`) or to render, and leaves the rest of its card alone. */
+/** Replaces a drawing that failed to load (`loadError`) or to render, without unmounting the rest of its card. */
 class ChartBoundary extends Component {
     state = { error: null };
 

@@ -8,7 +8,7 @@ export const MAX_NOTE_LINE_COUNT = 29;
 /** The space under each note, in lines. */
 export const NOTE_SPACING = 0.25;
 
-// The renderer cannot be asked, so widths are estimated in em, on the generous side.
+// Text cannot be measured before printing, so these are upper estimates of widths in em.
 const LINE_WIDTH = 48;
 const NARROW_CHARACTER_PATTERN = /[a-ln-vx-z\d\s.,:;!?'’()-]/;
 const NARROW_CHARACTER_WIDTH = 0.56;
