@@ -2,6 +2,8 @@ import { selectRecord, selectRecords } from './rows';
 import { DONE_SETS_SQL, SCORE_SQL, UNLOADED_REPS_SQL, VOLUME_SQL } from './setMetrics';
 
 const PAST_SESSION_SQL = "sessions.status IN ('completed', 'abandoned')";
+const COMPLETED_IN_APP_SQL = "status = 'completed' AND source IN ('app', 'manual')";
+const HAS_DONE_SET_SQL = 'EXISTS (SELECT 1 FROM setLogs WHERE sessionExerciseId = sessionExercises.id AND done = 1)';
 const NEWEST_FIRST_SQL = 'sessions.date DESC, sessions.startedAt DESC, sessions.rowid DESC';
 
 /** The latest `limit` past sessions, each with its set count and volume. An empty abandoned one is left out. */
@@ -26,8 +28,7 @@ export const selectSessionTotals = (connection, sessionId) =>
 
 const buildPastOccurrencesSql = (columns) => `
     SELECT ${columns} FROM sessions CROSS JOIN sessionExercises ON sessionId = sessions.id AND exerciseId = ?1
-    WHERE ${PAST_SESSION_SQL}
-        AND EXISTS (SELECT 1 FROM setLogs WHERE sessionExerciseId = sessionExercises.id AND done = 1)`;
+    WHERE ${PAST_SESSION_SQL} AND ${HAS_DONE_SET_SQL}`;
 
 /** The done sets of an exercise in its latest `sessionLimit` past sessions, newest session first. */
 export const selectRecentSets = async (connection, exerciseId, sessionLimit) => {
@@ -58,7 +59,7 @@ export const selectRecentSets = async (connection, exerciseId, sessionLimit) => 
  */
 export const hasLaterProgression = async (connection, exerciseId, session) => {
     const row = await connection.getFirstAsync(
-        `${buildPastOccurrencesSql('1')} AND status = 'completed' AND source IN ('app', 'manual')
+        `${buildPastOccurrencesSql('1')} AND ${COMPLETED_IN_APP_SQL}
             AND date >= date(?2, '-1 day')
             AND (startedAt, sessions.rowid) > (SELECT startedAt, rowid FROM sessions WHERE id = ?3)
          LIMIT 1`,
@@ -85,21 +86,28 @@ export const selectPersonalBests = (connection, sessionId) =>
         [sessionId],
     );
 
-/** The latest `limit` sessions completed in the app, newest first, as a PlanningContext needs them. */
-export const selectRecentSessions = async (connection, limit) => {
-    const rows = await connection.getAllAsync(
-        `SELECT date,
-            EXISTS (SELECT 1 FROM sessionExercises WHERE sessionId = sessions.id AND block = 'impact') AS hasImpactBlock,
-            (SELECT json_group_array(DISTINCT exerciseId) FROM ${DONE_SETS_SQL} WHERE sessionId = sessions.id) AS ids
-         FROM sessions WHERE status = 'completed' AND source IN ('app', 'manual')
-         ORDER BY ${NEWEST_FIRST_SQL} LIMIT ?`,
+/** The latest `limit` sessions completed in the app, newest first, with the impact exercise that each opened with. */
+export const selectRecentImpact = (connection, limit) =>
+    selectRecords(
+        connection,
+        `SELECT date, exerciseId, ${HAS_DONE_SET_SQL} AS done
+         FROM sessions LEFT JOIN sessionExercises ON sessionExercises.rowid = (
+            SELECT rowid FROM sessionExercises WHERE sessionId = sessions.id AND block = 'impact' ORDER BY "order"
+         )
+         WHERE ${COMPLETED_IN_APP_SQL} ORDER BY ${NEWEST_FIRST_SQL} LIMIT ?`,
         [limit],
     );
-    return rows.map(({ date, hasImpactBlock, ids }) => ({
-        date,
-        hasImpactBlock: hasImpactBlock === 1,
-        doneExerciseIds: JSON.parse(ids),
-    }));
+
+/** Which of `exerciseIds` she did most recently in a completed session, or null. */
+export const selectLastDoneId = async (connection, exerciseIds) => {
+    const row = await connection.getFirstAsync(
+        `SELECT exerciseId FROM sessions CROSS JOIN sessionExercises INDEXED BY sessionExercisesBySession
+         WHERE sessionId = sessions.id AND ${COMPLETED_IN_APP_SQL}
+            AND exerciseId IN (SELECT value FROM json_each(?)) AND ${HAS_DONE_SET_SQL}
+         ORDER BY ${NEWEST_FIRST_SQL} LIMIT 1`,
+        [JSON.stringify(exerciseIds)],
+    );
+    return row?.exerciseId ?? null;
 };
 
 export const countFoundationsSessions = async (connection) => {

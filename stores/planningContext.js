@@ -1,12 +1,13 @@
 import { CATALOGUE } from '../content/catalogue';
-import { countFoundationsSessions, selectRecentSessions } from '../database/history';
+import { countFoundationsSessions, selectLastDoneId, selectRecentImpact } from '../database/history';
 import { selectLiftStates } from '../database/liftStates';
 import { selectProfile } from '../database/profile';
 import { selectRememberedSwaps } from '../database/rememberedSwaps';
+import { IMPACT_HISTORY_LENGTH } from '../training/planning/impact';
+import { isFifthLift } from '../training/planning/sessionPlan';
 import { indexBy } from '../utils/arrays';
 
-// The top impact level needs 18 sessions with impact work; the margin allows for some without it.
-const RECENT_SESSION_LIMIT = 30;
+const FIFTH_LIFT_IDS = CATALOGUE.exercises.filter(isFifthLift).map(({ id }) => id);
 
 /** @returns {Promise<import('../training/planning/sessionPlan').PlanningContext>} */
 export const readPlanningContext = async (connection, today) => ({
@@ -15,6 +16,7 @@ export const readPlanningContext = async (connection, today) => ({
     profile: await selectProfile(connection),
     liftStates: indexBy(await selectLiftStates(connection), 'exerciseId'),
     rememberedSwaps: indexBy(await selectRememberedSwaps(connection), 'exerciseId'),
-    recentSessions: await selectRecentSessions(connection, RECENT_SESSION_LIMIT),
+    recentImpact: await selectRecentImpact(connection, IMPACT_HISTORY_LENGTH),
+    lastFifthLiftId: await selectLastDoneId(connection, FIFTH_LIFT_IDS),
     foundationsCount: await countFoundationsSessions(connection),
 });

@@ -2,7 +2,8 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { parseISO } from 'date-fns/parseISO';
 import { CATALOGUE } from '../../content/catalogue';
 import { advanceLiftState } from '../../training/loads/progression';
-import { buildSessionPlan } from '../../training/planning/sessionPlan';
+import { IMPACT_HISTORY_LENGTH } from '../../training/planning/impact';
+import { buildSessionPlan, isFifthLift } from '../../training/planning/sessionPlan';
 import { createSession } from '../../training/session/creation';
 import { listSets } from '../../training/session/sets';
 import { createRange } from '../../utils/arrays';
@@ -12,12 +13,12 @@ import { createCapacityModel, createRandom, performLift } from './trainee';
 
 const TRAINING_WEEKDAYS = [1, 3, 6];
 const BENCHMARK_INTERVAL_DAYS = 28;
-const RECENT_SESSION_COUNT = 30;
 
 const createSessionGenerator = ({ profile, random, createId }) => {
     const liftStates = new Map();
     const capacityModels = new Map();
-    let recentSessions = [];
+    let recentImpact = [];
+    let lastFifthLiftId = null;
 
     const performSets = (planned) => {
         if (planned.loadType !== 'kg') return listSets(planned).map((set) => ({ ...set, done: true }));
@@ -44,7 +45,8 @@ const createSessionGenerator = ({ profile, random, createId }) => {
             today: date,
             liftStates,
             rememberedSwaps: new Map(),
-            recentSessions,
+            recentImpact,
+            lastFifthLiftId,
             foundationsCount: 0,
         };
         const plan = buildSessionPlan(context, energy);
@@ -64,13 +66,10 @@ const createSessionGenerator = ({ profile, random, createId }) => {
         for (const sessionExercise of exercises.filter(({ block }) => block === 'lift')) {
             const exercise = CATALOGUE.exercisesById.get(sessionExercise.exerciseId);
             liftStates.set(exercise.id, advanceLiftState({ sessionExercise, session, exercise, profile }));
+            if (isFifthLift(exercise)) lastFifthLiftId = exercise.id;
         }
-        const recentSession = {
-            date,
-            hasImpactBlock: true,
-            doneExerciseIds: exercises.map(({ exerciseId }) => exerciseId),
-        };
-        recentSessions = [recentSession, ...recentSessions].slice(0, RECENT_SESSION_COUNT);
+        const impact = { date, exerciseId: exercises.find(({ block }) => block === 'impact').exerciseId, done: true };
+        recentImpact = [impact, ...recentImpact].slice(0, IMPACT_HISTORY_LENGTH);
         return session;
     };
 

@@ -216,3 +216,23 @@ test.each([
     const { stores } = await openTestApp({ records });
     expect((await stores.history.loadSession(records.sessions[0].id)).totals).toMatchObject(expected);
 });
+
+test('the fifth lift alternates across a Low day', async () => {
+    const app = await openTestApp();
+    await app.completeSession({ exerciseId: 'suitcase-carry' });
+    await app.completeSession({ energy: 'low', sets: [{}] });
+    expect(findPrescription(await app.planNextSession(), 'forearm-plank')).toBeDefined();
+});
+
+test.each([
+    [[{}], 'stomp'],
+    [[], 'heel-drop'],
+])('six sessions with the heel drop sets %j lead to %s', async (sets, expectedId) => {
+    const app = await openTestApp();
+    for (let count = 0; count < 6; count += 1) {
+        await app.stores.session.startSession('steady');
+        await app.logSets('heel-drop', sets);
+        await app.completeSession();
+    }
+    expect(findPrescription(await app.planNextSession(), expectedId)).toBeDefined();
+});

@@ -24,7 +24,8 @@ export const buildContext = ({ profile, liftStates = [], rememberedSwaps = [], .
     profile: { ...SAMPLE_PROFILE, ...profile },
     liftStates: indexBy(liftStates, 'exerciseId'),
     rememberedSwaps: indexBy(rememberedSwaps, 'exerciseId'),
-    recentSessions: [],
+    recentImpact: [],
+    lastFifthLiftId: null,
     foundationsCount: 0,
     ...fields,
 });

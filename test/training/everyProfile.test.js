@@ -22,18 +22,15 @@ const PROFILES = listCombinations({
     impact: IMPACT_SETTINGS,
 });
 
-const EXPERIENCED_HISTORY = Array(18).fill({
-    date: TODAY,
-    hasImpactBlock: true,
-    doneExerciseIds: ['heel-drop', 'farmer-carry'],
-});
+const FULL_IMPACT_HISTORY = Array(18).fill({ date: TODAY, exerciseId: 'heel-drop', done: true });
 
 const SITUATIONS = [
     { name: 'a first main session', profile: { track: 'main' } },
     {
         name: 'a main session at full impact, in lb',
         profile: { track: 'main', units: 'lb' },
-        recentSessions: EXPERIENCED_HISTORY,
+        recentImpact: FULL_IMPACT_HISTORY,
+        lastFifthLiftId: 'farmer-carry',
     },
     { name: 'a main session with her own weights', profile: { track: 'main', ownedWeights: [3, 7], bands: [{}, {}] } },
     ...CATALOGUE.foundations.map(({ number }) => ({

@@ -3,6 +3,9 @@ import { BREAK_DAYS } from '../loads/liftState';
 
 export const CONTACTS_PER_SET = 10;
 
+/** The top level needs 18 sessions with impact work; the margin allows for some without it. */
+export const IMPACT_HISTORY_LENGTH = 24;
+
 const SESSIONS_PER_LEVEL = 6;
 const JOINTS_THAT_LIMIT_IMPACT = ['knee', 'lowerBack'];
 
@@ -29,14 +32,14 @@ export const getMaxImpactStage = ({ impact, jointFlags }, energy) => {
     return isLimited ? 1 : 3;
 };
 
-const countImpactSessionsSinceBreak = ({ recentSessions, today, catalogue }) => {
+const countImpactSessionsSinceBreak = ({ recentImpact, today, catalogue }) => {
     const isImpactExercise = (id) => catalogue.exercisesById.get(id)?.impactStage > 0;
     let sessionCount = 0;
     let laterDate = today;
-    for (const { date, hasImpactBlock, doneExerciseIds } of recentSessions) {
+    for (const { date, exerciseId, done } of recentImpact) {
         if (countDaysBetween(date, laterDate) >= BREAK_DAYS) break;
         // A session added for an earlier day records only its lifts.
-        if (!hasImpactBlock || doneExerciseIds.some(isImpactExercise)) sessionCount += 1;
+        if (exerciseId === null || (done && isImpactExercise(exerciseId))) sessionCount += 1;
         laterDate = date;
     }
     return sessionCount;

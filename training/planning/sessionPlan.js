@@ -13,7 +13,8 @@ import { createExerciseSelector } from './selection';
  * @property {string} today
  * @property {Map<string, import('../../constants/records').LiftState>} liftStates By exercise id.
  * @property {Map<string, import('../../constants/records').RememberedSwap>} rememberedSwaps By exercise id.
- * @property {{date: string, hasImpactBlock: boolean, doneExerciseIds: string[]}[]} recentSessions Completed, newest first.
+ * @property {{date: string, exerciseId: string|null, done: boolean}[]} recentImpact One a session, newest first.
+ * @property {string|null} lastFifthLiftId
  * @property {number} foundationsCount Completed Foundations sessions.
  *
  * @typedef {object} SessionPlan
@@ -34,14 +35,11 @@ const getLiftSetCount = (energy, liftIndex) => {
     return energy === 'strong' && liftIndex < STRONG_ENERGY_BOOSTED_LIFTS ? 4 : 3;
 };
 
+export const isFifthLift = ({ block, pattern }) => block === 'lift' && !MAIN_PATTERNS.includes(pattern);
+
 /** Alternates on the last fifth lift that she did, so that Low days in between don't starve one pattern. */
-const getFifthPattern = ({ recentSessions, catalogue }) => {
-    const lastPattern = recentSessions
-        .flatMap((session) => session.doneExerciseIds)
-        .map((id) => catalogue.exercisesById.get(id))
-        .find((exercise) => exercise?.block === 'lift' && !MAIN_PATTERNS.includes(exercise.pattern))?.pattern;
-    return lastPattern === 'carry' ? 'core' : 'carry';
-};
+const getFifthPattern = ({ lastFifthLiftId, catalogue }) =>
+    catalogue.exercisesById.get(lastFifthLiftId)?.pattern === 'carry' ? 'core' : 'carry';
 
 const getLiftSlots = (context, foundationsNumber) => {
     const { catalogue, profile } = context;
