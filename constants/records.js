@@ -32,6 +32,7 @@
  * @property {number|null} foundationsNumber 1 to 6.
  * @property {string[]|null} equipment What the session was built for; null falls back to the profile.
  * @property {boolean} isAway Built for equipment other than the profile's.
+ * @property {number} priorImpactCount Sessions with impact work before this one, since her last break.
  * @property {{kind: 'rest'|'set', startedAt: string, endsAt: string}|null} timer The running countdown.
  * @property {'app'|'manual'|'strong'|'hevy'} source
  * @property {string|null} title The workout name in an imported file.

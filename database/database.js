@@ -1,6 +1,13 @@
 import { createTaskQueue } from '../utils/taskQueue';
 import { migrateSchema } from './migrate';
 
+// The default 2 MB cache cannot hold the indexes of a long history. A negative size is in KiB.
+const PRAGMAS = `
+    PRAGMA journal_mode = WAL;
+    PRAGMA foreign_keys = ON;
+    PRAGMA secure_delete = ON;
+    PRAGMA cache_size = -32000;`;
+
 /**
  * @typedef {object} Connection The subset of expo-sqlite's SQLiteDatabase that the app uses.
  * @property {(sql: string) => Promise<void>} execAsync
@@ -45,7 +52,7 @@ export const openDatabase = async (connection) => {
         return () => listeners.delete(listener);
     };
 
-    await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+    await connection.execAsync(PRAGMAS);
     await enqueueTransaction(migrateSchema);
     return { read: enqueueJob, write: enqueueTransaction, subscribe };
 };

@@ -1,7 +1,13 @@
 import { selectRecord, selectRecords } from './rows';
-import { DONE_SETS_SQL, SCORE_SQL, UNLOADED_REPS_SQL, VOLUME_SQL } from './setMetrics';
+import {
+    DONE_SETS_SQL,
+    PAST_SESSION_SQL,
+    SCORE_SQL,
+    SESSIONS_BY_DATE_SQL,
+    UNLOADED_REPS_SQL,
+    VOLUME_SQL,
+} from './fragments';
 
-const PAST_SESSION_SQL = "sessions.status IN ('completed', 'abandoned')";
 const COMPLETED_IN_APP_SQL = "status = 'completed' AND source IN ('app', 'manual')";
 const HAS_DONE_SET_SQL = 'EXISTS (SELECT 1 FROM setLogs WHERE sessionExerciseId = sessionExercises.id AND done = 1)';
 const NEWEST_FIRST_SQL = 'sessions.date DESC, sessions.startedAt DESC, sessions.rowid DESC';
@@ -13,7 +19,7 @@ export const selectPastSessions = (connection, limit) =>
         `SELECT id, date, energy, status, foundationsNumber, source, title,
             (SELECT count(*) FROM ${DONE_SETS_SQL} WHERE sessionId = sessions.id) AS setCount,
             (SELECT total(${VOLUME_SQL}) FROM ${DONE_SETS_SQL} WHERE sessionId = sessions.id) AS volumeKg
-         FROM sessions WHERE status = 'completed' OR (status = 'abandoned' AND setCount > 0)
+         FROM ${SESSIONS_BY_DATE_SQL} WHERE status = 'completed' OR (status = 'abandoned' AND setCount > 0)
          ORDER BY ${NEWEST_FIRST_SQL} LIMIT ?`,
         [limit],
     );
@@ -27,7 +33,8 @@ export const selectSessionTotals = (connection, sessionId) =>
     );
 
 const buildPastOccurrencesSql = (columns) => `
-    SELECT ${columns} FROM sessions CROSS JOIN sessionExercises ON sessionId = sessions.id AND exerciseId = ?1
+    SELECT ${columns} FROM ${SESSIONS_BY_DATE_SQL}
+    CROSS JOIN sessionExercises ON sessionId = sessions.id AND exerciseId = ?1
     WHERE ${PAST_SESSION_SQL} AND ${HAS_DONE_SET_SQL}`;
 
 /** The done sets of an exercise in its latest `sessionLimit` past sessions, newest session first. */
@@ -86,22 +93,21 @@ export const selectPersonalBests = (connection, sessionId) =>
         [sessionId],
     );
 
-/** The latest `limit` sessions completed in the app, newest first, with the impact exercise that each opened with. */
-export const selectRecentImpact = (connection, limit) =>
-    selectRecords(
+/** The latest session completed in the app, as a PlanningContext needs it, or null. */
+export const selectLastSession = (connection) =>
+    selectRecord(
         connection,
-        `SELECT date, exerciseId, ${HAS_DONE_SET_SQL} AS done
-         FROM sessions LEFT JOIN sessionExercises ON sessionExercises.rowid = (
-            SELECT rowid FROM sessionExercises WHERE sessionId = sessions.id AND block = 'impact' ORDER BY "order"
-         )
-         WHERE ${COMPLETED_IN_APP_SQL} ORDER BY ${NEWEST_FIRST_SQL} LIMIT ?`,
-        [limit],
+        `SELECT date, priorImpactCount, (
+            SELECT exerciseId FROM sessionExercises WHERE sessionId = sessions.id AND block = 'impact' AND ${HAS_DONE_SET_SQL}
+         ) AS doneImpactId
+         FROM ${SESSIONS_BY_DATE_SQL} WHERE ${COMPLETED_IN_APP_SQL} ORDER BY ${NEWEST_FIRST_SQL} LIMIT 1`,
     );
 
 /** Which of `exerciseIds` she did most recently in a completed session, or null. */
 export const selectLastDoneId = async (connection, exerciseIds) => {
     const row = await connection.getFirstAsync(
-        `SELECT exerciseId FROM sessions CROSS JOIN sessionExercises INDEXED BY sessionExercisesBySession
+        `SELECT exerciseId FROM ${SESSIONS_BY_DATE_SQL}
+         CROSS JOIN sessionExercises INDEXED BY sessionExercisesBySession
          WHERE sessionId = sessions.id AND ${COMPLETED_IN_APP_SQL}
             AND exerciseId IN (SELECT value FROM json_each(?)) AND ${HAS_DONE_SET_SQL}
          ORDER BY ${NEWEST_FIRST_SQL} LIMIT 1`,

@@ -1,16 +1,22 @@
 import { selectRecord, selectRecords } from './rows';
-import { DONE_SETS_SQL, SCORE_SQL, UNLOADED_REPS_SQL, VOLUME_SQL } from './setMetrics';
+import {
+    DONE_SETS_SQL,
+    PAST_SESSION_SQL,
+    SCORE_SQL,
+    SESSIONS_BY_DATE_SQL,
+    UNLOADED_REPS_SQL,
+    VOLUME_SQL,
+} from './fragments';
 
 // A `period` is `{ from, to }`, both inclusive. Each query reads only that period's rows, through a date index.
 
-const PAST_STATUS_SQL = "status IN ('completed', 'abandoned')";
 const WEEK_START_SQL = "date(date, '-6 days', 'weekday 1')";
 
 // Without INDEXED BY, SQLite scans all of sessionsByWeek to avoid a sort for GROUP BY weekStart.
 const SESSIONS_BY_DATE_SQL = 'sessions INDEXED BY sessionsByDate';
 
 const PERIOD_SETS_SQL = `${SESSIONS_BY_DATE_SQL} CROSS JOIN ${DONE_SETS_SQL}
-    WHERE date BETWEEN ?1 AND ?2 AND ${PAST_STATUS_SQL} AND sessionId = sessions.id`;
+    WHERE date BETWEEN ?1 AND ?2 AND ${PAST_SESSION_SQL} AND sessionId = sessions.id`;
 
 const CHECK_IN_SUMS_SQL = `count(*) AS checkInCount, total(sleep) AS sleepSum, total(mood) AS moodSum,
     total(joints) AS jointsSum, total(hotFlashes) AS hotFlashesSum`;
@@ -28,7 +34,7 @@ const WEEKLY_QUERIES = [
 
 const buildDateBoundSql = (aggregate) => `
     SELECT ${aggregate}(date) FROM (
-        SELECT ${aggregate}(date) AS date FROM sessions WHERE ${PAST_STATUS_SQL}
+        SELECT ${aggregate}(date) AS date FROM sessions WHERE ${PAST_SESSION_SQL}
         UNION ALL SELECT ${aggregate}(date) FROM checkIns
         UNION ALL SELECT ${aggregate}(date) FROM stepDays
         UNION ALL SELECT ${aggregate}(date) FROM benchmarks

@@ -1,9 +1,8 @@
 import { CATALOGUE } from '../content/catalogue';
-import { countFoundationsSessions, selectLastDoneId, selectRecentImpact } from '../database/history';
+import { countFoundationsSessions, selectLastDoneId, selectLastSession } from '../database/history';
 import { selectLiftStates } from '../database/liftStates';
 import { selectProfile } from '../database/profile';
 import { selectRememberedSwaps } from '../database/rememberedSwaps';
-import { IMPACT_HISTORY_LENGTH } from '../training/planning/impact';
 import { isFifthLift } from '../training/planning/sessionPlan';
 import { indexBy } from '../utils/arrays';
 
@@ -16,7 +15,7 @@ export const readPlanningContext = async (connection, today) => ({
     profile: await selectProfile(connection),
     liftStates: indexBy(await selectLiftStates(connection), 'exerciseId'),
     rememberedSwaps: indexBy(await selectRememberedSwaps(connection), 'exerciseId'),
-    recentImpact: await selectRecentImpact(connection, IMPACT_HISTORY_LENGTH),
+    lastSession: await selectLastSession(connection),
     lastFifthLiftId: await selectLastDoneId(connection, FIFTH_LIFT_IDS),
     foundationsCount: await countFoundationsSessions(connection),
 });

@@ -33,6 +33,7 @@ CREATE TABLE sessions (
     foundationsNumber INTEGER CHECK (foundationsNumber BETWEEN 1 AND 6),
     equipment TEXT,
     isAway INTEGER NOT NULL CHECK (isAway IN (0, 1)),
+    priorImpactCount INTEGER NOT NULL CHECK (priorImpactCount >= 0),
     timer TEXT,
     source TEXT NOT NULL CHECK (source IN ('app', 'manual', 'strong', 'hevy')),
     title TEXT,

@@ -2,7 +2,6 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { parseISO } from 'date-fns/parseISO';
 import { CATALOGUE } from '../../content/catalogue';
 import { advanceLiftState } from '../../training/loads/progression';
-import { IMPACT_HISTORY_LENGTH } from '../../training/planning/impact';
 import { buildSessionPlan, isFifthLift } from '../../training/planning/sessionPlan';
 import { createSession } from '../../training/session/creation';
 import { listSets } from '../../training/session/sets';
@@ -17,7 +16,7 @@ const BENCHMARK_INTERVAL_DAYS = 28;
 const createSessionGenerator = ({ profile, random, createId }) => {
     const liftStates = new Map();
     const capacityModels = new Map();
-    let recentImpact = [];
+    let lastSession = null;
     let lastFifthLiftId = null;
 
     const performSets = (planned) => {
@@ -45,7 +44,7 @@ const createSessionGenerator = ({ profile, random, createId }) => {
             today: date,
             liftStates,
             rememberedSwaps: new Map(),
-            recentImpact,
+            lastSession,
             lastFifthLiftId,
             foundationsCount: 0,
         };
@@ -68,8 +67,8 @@ const createSessionGenerator = ({ profile, random, createId }) => {
             liftStates.set(exercise.id, advanceLiftState({ sessionExercise, session, exercise, profile }));
             if (isFifthLift(exercise)) lastFifthLiftId = exercise.id;
         }
-        const impact = { date, exerciseId: exercises.find(({ block }) => block === 'impact').exerciseId, done: true };
-        recentImpact = [impact, ...recentImpact].slice(0, IMPACT_HISTORY_LENGTH);
+        const doneImpactId = exercises.find(({ block }) => block === 'impact').exerciseId;
+        lastSession = { date, priorImpactCount: session.priorImpactCount, doneImpactId };
         return session;
     };
 
@@ -101,11 +100,9 @@ const generateBenchmarks = (date, round, createId) => {
  */
 export const generateHistory = ({ today, weekCount, profile: ownProfile, seed = 1 }) => {
     const random = createRandom(seed);
-    // Random like the app's ids, so that the indexes are as scattered as in real use.
-    const createId = () =>
-        createRange(1, 4)
-            .map(() => Math.floor(random.drawUniform(2 ** 28, 2 ** 32)).toString(16))
-            .join('-');
+    let idCount = 0;
+    // As long as the app's ids, and ordered by time like them.
+    const createId = () => String((idCount += 1)).padStart(36, '0');
     const dates = createRange(-weekCount * 7, -1).map((offset) => shiftDate(today, offset));
     const profile = { ...SAMPLE_PROFILE, ...ownProfile, track: 'main', createdAt: parseISO(dates[0]).toISOString() };
 

@@ -102,3 +102,11 @@ test('an article found by search carries the clinician banner', async ({ app, pa
     await app.pressButton(/^Do I need a bone density scan/);
     await expect(page.getByText(/Decisions .* belong with .* clinician/)).toBeVisible();
 });
+
+test('launch reads at most 200 rows of a long history, with a session open', async ({ app, page }) => {
+    await app.launch({ records: generateHistory({ today: '2027-01-07', weekCount: 80 }) });
+    await app.startSession('Strong');
+    await page.reload();
+    await expect(app.getButton('Resume session')).toBeVisible();
+    expect(await page.evaluate(() => globalThis.oakriseDev.connectionStats.rowsRead)).toBeLessThanOrEqual(200);
+});

@@ -91,7 +91,7 @@ const ACTIONS = [
     ],
     [
         'edit',
-        16,
+        14,
         async ({ stores }) => {
             const { session } = await stores.history.loadSession(LATEST_SESSION_ID);
             const squat = session.exercises.find(({ exerciseId }) => exerciseId === 'goblet-squat');
@@ -100,7 +100,7 @@ const ACTIONS = [
     ],
     [
         'delete',
-        8,
+        7,
         async ({ stores }) =>
             () =>
                 stores.history.removeSession(LATEST_SESSION_ID),

@@ -24,7 +24,7 @@ export const buildContext = ({ profile, liftStates = [], rememberedSwaps = [], .
     profile: { ...SAMPLE_PROFILE, ...profile },
     liftStates: indexBy(liftStates, 'exerciseId'),
     rememberedSwaps: indexBy(rememberedSwaps, 'exerciseId'),
-    recentImpact: [],
+    lastSession: null,
     lastFifthLiftId: null,
     foundationsCount: 0,
     ...fields,

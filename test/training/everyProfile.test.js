@@ -22,14 +22,12 @@ const PROFILES = listCombinations({
     impact: IMPACT_SETTINGS,
 });
 
-const FULL_IMPACT_HISTORY = Array(18).fill({ date: TODAY, exerciseId: 'heel-drop', done: true });
-
 const SITUATIONS = [
     { name: 'a first main session', profile: { track: 'main' } },
     {
         name: 'a main session at full impact, in lb',
         profile: { track: 'main', units: 'lb' },
-        recentImpact: FULL_IMPACT_HISTORY,
+        lastSession: { date: TODAY, priorImpactCount: 18, doneImpactId: 'heel-drop' },
         lastFifthLiftId: 'farmer-carry',
     },
     { name: 'a main session with her own weights', profile: { track: 'main', ownedWeights: [3, 7], bands: [{}, {}] } },

@@ -9,12 +9,11 @@ const planLifts = (contextFields, energy = 'steady') =>
     filterBlock(buildSessionPlan(buildContext(contextFields), energy), 'lift');
 const listPatterns = (lifts) => lifts.map(({ exerciseId }) => getExercise(exerciseId).pattern);
 
-const buildRecentImpact = (count, exerciseId, daysAgo = 2) =>
-    createRange(1, count).map((number) => ({
-        date: shiftDate(TODAY, -daysAgo - 2 * (number - 1)),
-        done: true,
-        exerciseId,
-    }));
+const buildLastSession = (sessionCount, doneImpactId, daysAgo = 2) => ({
+    date: shiftDate(TODAY, -daysAgo),
+    priorImpactCount: sessionCount - 1,
+    doneImpactId,
+});
 
 describe('the main track', () => {
     test('is squat, push, hinge, pull and carry at first', () => {
@@ -91,27 +90,21 @@ describe('impact contacts', () => {
         );
 
     test.each([
-        [0, 20],
+        [1, 20],
         [5, 20],
         [6, 30],
         [12, 40],
         [18, 50],
         [30, 50],
     ])('after %d sessions number %d', (sessionCount, expected) => {
-        expect(countContacts({ recentImpact: buildRecentImpact(sessionCount, 'heel-drop') })).toBe(expected);
+        expect(countContacts({ lastSession: buildLastSession(sessionCount, 'heel-drop') })).toBe(expected);
     });
 
     test.each([
-        [
-            'she skipped the impact work',
-            { recentImpact: buildRecentImpact(20, 'heel-drop').map((entry) => ({ ...entry, done: false })) },
-        ],
-        ['she did balance work instead', { recentImpact: buildRecentImpact(20, 'slow-heel-raise') }],
-        ['she returns from a break', { recentImpact: buildRecentImpact(20, 'stomp', 28) }],
-        [
-            'her knee is flagged',
-            { recentImpact: buildRecentImpact(20, 'heel-drop'), profile: { jointFlags: ['knee'] } },
-        ],
+        ['she skipped the impact work', { lastSession: buildLastSession(6, null) }],
+        ['she did balance work instead', { lastSession: buildLastSession(6, 'slow-heel-raise') }],
+        ['she returns from a break', { lastSession: buildLastSession(20, 'stomp', 28) }],
+        ['her knee is flagged', { lastSession: buildLastSession(20, 'heel-drop'), profile: { jointFlags: ['knee'] } }],
     ])('number 20 when %s', (name, contextFields) => {
         expect(countContacts(contextFields)).toBe(20);
     });

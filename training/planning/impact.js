@@ -3,9 +3,6 @@ import { BREAK_DAYS } from '../loads/liftState';
 
 export const CONTACTS_PER_SET = 10;
 
-/** The top level needs 18 sessions with impact work; the margin allows for some without it. */
-export const IMPACT_HISTORY_LENGTH = 24;
-
 const SESSIONS_PER_LEVEL = 6;
 const JOINTS_THAT_LIMIT_IMPACT = ['knee', 'lowerBack'];
 
@@ -32,22 +29,17 @@ export const getMaxImpactStage = ({ impact, jointFlags }, energy) => {
     return isLimited ? 1 : 3;
 };
 
-const countImpactSessionsSinceBreak = ({ recentImpact, today, catalogue }) => {
-    const isImpactExercise = (id) => catalogue.exercisesById.get(id)?.impactStage > 0;
-    let sessionCount = 0;
-    let laterDate = today;
-    for (const { date, exerciseId, done } of recentImpact) {
-        if (countDaysBetween(date, laterDate) >= BREAK_DAYS) break;
-        // A session added for an earlier day records only its lifts.
-        if (exerciseId === null || (done && isImpactExercise(exerciseId))) sessionCount += 1;
-        laterDate = date;
-    }
-    return sessionCount;
+/** Her sessions with impact work since her last break. Each session carries the count forward. */
+export const countImpactSessions = ({ lastSession, today, catalogue }) => {
+    if (!lastSession || countDaysBetween(lastSession.date, today) >= BREAK_DAYS) return 0;
+    const { priorImpactCount, doneImpactId } = lastSession;
+    const hadImpact = catalogue.exercisesById.get(doneImpactId)?.impactStage > 0;
+    return priorImpactCount + (hadImpact ? 1 : 0);
 };
 
 /** @returns {ImpactLevel} */
-export const getImpactLevel = (context, energy) => {
-    const maxStage = getMaxImpactStage(context.profile, energy);
-    const reachedLevelCount = 1 + Math.floor(countImpactSessionsSinceBreak(context) / SESSIONS_PER_LEVEL);
+export const getImpactLevel = (impactSessionCount, profile, energy) => {
+    const maxStage = getMaxImpactStage(profile, energy);
+    const reachedLevelCount = 1 + Math.floor(impactSessionCount / SESSIONS_PER_LEVEL);
     return IMPACT_LEVELS.slice(0, reachedLevelCount).findLast(({ stage }) => stage <= maxStage) ?? BALANCE_LEVEL;
 };

@@ -2,7 +2,7 @@ import { SECONDS_PER_REP } from '../../constants/domain';
 import { sumBy } from '../../utils/arrays';
 import { REST_SECONDS } from '../session/timer';
 import { getNextFoundationsNumber } from './foundations';
-import { getImpactLevel } from './impact';
+import { countImpactSessions, getImpactLevel } from './impact';
 import { prescribeExercise } from './prescription';
 import { createExerciseSelector } from './selection';
 
@@ -13,13 +13,14 @@ import { createExerciseSelector } from './selection';
  * @property {string} today
  * @property {Map<string, import('../../constants/records').LiftState>} liftStates By exercise id.
  * @property {Map<string, import('../../constants/records').RememberedSwap>} rememberedSwaps By exercise id.
- * @property {{date: string, exerciseId: string|null, done: boolean}[]} recentImpact One a session, newest first.
+ * @property {{date: string, priorImpactCount: number, doneImpactId: string|null}|null} lastSession
  * @property {string|null} lastFifthLiftId
  * @property {number} foundationsCount Completed Foundations sessions.
  *
  * @typedef {object} SessionPlan
  * @property {import('./prescription').Prescription[]} prescriptions
  * @property {number|null} foundationsNumber
+ * @property {number} priorImpactCount
  * @property {number} minutes
  */
 
@@ -65,7 +66,8 @@ export const buildSessionPlan = (context, energy) => {
     const { catalogue, profile, foundationsCount } = context;
     const { program } = catalogue;
     const foundationsNumber = profile.track === 'foundations' ? getNextFoundationsNumber(foundationsCount) : null;
-    const impactLevel = getImpactLevel(context, energy);
+    const priorImpactCount = countImpactSessions(context);
+    const impactLevel = getImpactLevel(priorImpactCount, profile, energy);
     const allLiftSlots = getLiftSlots(context, foundationsNumber);
     const liftSlots = energy === 'low' ? allLiftSlots.slice(0, MAX_LOW_ENERGY_LIFTS) : allLiftSlots;
 
@@ -85,5 +87,5 @@ export const buildSessionPlan = (context, energy) => {
         const exercise = selectExercise(slot, maxLevel);
         return exercise ? [prescribeExercise({ exercise, targetSets, context, energy })] : [];
     });
-    return { prescriptions, foundationsNumber, minutes: estimateMinutes(prescriptions, catalogue) };
+    return { prescriptions, foundationsNumber, priorImpactCount, minutes: estimateMinutes(prescriptions, catalogue) };
 };

@@ -32,6 +32,7 @@ export const createSession = ({ plan, energy, profile, isAway, now, createId }) 
         foundationsNumber: plan.foundationsNumber,
         equipment: profile.equipment,
         isAway,
+        priorImpactCount: plan.priorImpactCount,
         timer: null,
         source: 'app',
         title: null,

@@ -4,10 +4,21 @@ import { IMPORTED_ID_PREFIX } from '../constants';
 
 const IMPORTED_EXERCISE_DEFAULTS = { block: 'lift', loadType: 'kg', measure: 'reps' };
 
-const completeSession = (session, profile) => ({
+const indexEarlierCompletedCounts = (sessions) => {
+    const earlierCounts = new Map();
+    let completedCount = 0;
+    for (const { id, status } of [...sessions].sort((a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt))) {
+        earlierCounts.set(id, completedCount);
+        if (status === 'completed') completedCount += 1;
+    }
+    return earlierCounts;
+};
+
+const completeSession = (session, { profile, earlierCompletedCounts }) => ({
     ...session,
     weekStart: getWeekStart(session.date),
     track: session.track ?? profile.track,
+    priorImpactCount: session.priorImpactCount ?? earlierCompletedCounts.get(session.id),
 });
 
 const completeSessionExercise = (record, { catalogue, liftStatesById, activeSessionId }) => {
@@ -35,12 +46,14 @@ const completeSessionExercise = (record, { catalogue, liftStatesById, activeSess
 export const applyDefaults = (records, catalogue) => {
     const context = {
         catalogue,
+        profile: records.profile,
+        earlierCompletedCounts: indexEarlierCompletedCounts(records.sessions),
         liftStatesById: indexBy(records.liftStates, 'exerciseId'),
         activeSessionId: records.sessions.find(({ status }) => status === 'active')?.id,
     };
     return {
         ...records,
-        sessions: records.sessions.map((session) => completeSession(session, records.profile)),
+        sessions: records.sessions.map((session) => completeSession(session, context)),
         sessionExercises: records.sessionExercises.map((record) => completeSessionExercise(record, context)),
     };
 };

@@ -102,6 +102,7 @@ const sessionSchema = createRecordSchema({
     foundationsNumber: allowNull(createIntegerSchema({ min: 1, max: 6 })),
     equipment: allowNull(equipmentSchema),
     isAway: v.optional(booleanSchema, false),
+    priorImpactCount: v.optional(countSchema),
     timer: allowNull(timerSchema),
     source: v.optional(createEnumSchema(SESSION_SOURCES), 'app'),
     title: allowNull(textSchema),

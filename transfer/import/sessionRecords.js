@@ -87,6 +87,7 @@ export const createImportedSession = ({ workout, entries, source, createId }) =>
         foundationsNumber: null,
         equipment: null,
         isAway: false,
+        priorImpactCount: 0,
         timer: null,
         source,
         title: workout.title,

@@ -90,6 +90,7 @@ const session = generateRecord({
     foundationsNumber: fc.option(fc.integer({ min: 1, max: 6 })),
     equipment: fc.option(equipment),
     isAway: fc.boolean(),
+    priorImpactCount: fc.nat(),
     timer: fc.option(generateRecord({ kind: pickOne(['rest', 'set']), startedAt: timestamp, endsAt: timestamp })),
     source: pickOne(domain.SESSION_SOURCES),
     title: fc.option(generateText(20)),

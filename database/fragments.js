@@ -1,10 +1,16 @@
 import { SECONDS_PER_REP } from '../constants/domain';
 
-// SQL fragments that define what a set counts for. Each expects the tables of DONE_SETS_SQL in scope.
+// Shared SQL fragments. Those that measure a set expect the tables of DONE_SETS_SQL in scope.
 
 /** CROSS JOIN fixes the join order, so that a filter on sessions or sessionExercises bounds the work. */
 export const DONE_SETS_SQL = `sessionExercises
     CROSS JOIN setLogs ON setLogs.sessionExerciseId = sessionExercises.id AND setLogs.done = 1`;
+
+/** Left to itself, SQLite often prefers to scan all of another index and then sort. */
+export const SESSIONS_BY_DATE_SQL = 'sessions INDEXED BY sessionsByDate';
+
+/** The sessions whose sets count. */
+export const PAST_SESSION_SQL = "sessions.status IN ('completed', 'abandoned')";
 
 /** Reps × kg. Band, bodyweight and timed sets add nothing. */
 export const VOLUME_SQL = `iif(loadType = 'kg' AND measure = 'reps', setLogs.reps * coalesce(setLogs.load, 0), 0)`;
