@@ -12,9 +12,6 @@ import {
 
 const WEEK_START_SQL = "date(date, '-6 days', 'weekday 1')";
 
-// Without INDEXED BY, SQLite scans all of sessionsByWeek to avoid a sort for GROUP BY weekStart.
-const SESSIONS_BY_DATE_SQL = 'sessions INDEXED BY sessionsByDate';
-
 const PERIOD_SETS_SQL = `${SESSIONS_BY_DATE_SQL} CROSS JOIN ${DONE_SETS_SQL}
     WHERE date BETWEEN ?1 AND ?2 AND ${PAST_SESSION_SQL} AND sessionId = sessions.id`;
 
