@@ -48,8 +48,8 @@ const DevPanel = () => {
                 ))}
                 <PanelButton label="Real date" onPress={() => controls.setDayOffset(0)} />
             </Section>
-            <Section title="Records">
-                <PanelButton label="Replace with half a year of sample history" onPress={controls.loadSampleHistory} />
+            <Section title="Replace all records">
+                <PanelButton label="Half a year of sample history" onPress={controls.loadSampleHistory} />
             </Section>
             {SETTING_CHOICES.map(({ key, title, values }) => (
                 <Section key={key} title={title}>

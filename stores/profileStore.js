@@ -10,7 +10,7 @@ import {
 import { getTrackForExperience } from '../training/planning/foundations';
 import { getTargetChanges, getWeekRecordRange } from '../training/week';
 
-export const DISCLAIMER_KEY = 'oakrise:disclaimerSeen';
+const DISCLAIMER_KEY = 'oakrise:disclaimerSeen';
 
 // Equipment and experience have no default: she must answer them.
 const DEFAULT_ANSWERS = {

@@ -35,7 +35,7 @@ export const scoreWeek = ({ sessionCount, walkingDayCount }, { sessionsPerWeek }
  */
 
 /** @param {WeekRecords} records May also cover other weeks. */
-export const summarizeWeek = (weekStart, { sessionDates, stepDays, weeklyTargets }, profile) => {
+const summarizeWeek = (weekStart, { sessionDates, stepDays, weeklyTargets }, profile) => {
     const target = getTargetForWeek(weekStart, weeklyTargets, profile);
     const days = createRange(0, DAYS_PER_WEEK - 1).map((offset) => {
         const date = shiftDate(weekStart, offset);

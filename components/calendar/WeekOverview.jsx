@@ -28,7 +28,7 @@ const WeekOverview = ({ week, headline }) => {
                 {week.walkingCredit > 0 && (
                     <Row gap="s">
                         <Icon name="walk" size={20} color="ochre" />
-                        <Text>Walking adds {week.walkingCredit}</Text>
+                        <Text>Walking +{week.walkingCredit}</Text>
                     </Row>
                 )}
             </Column>

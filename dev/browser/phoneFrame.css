@@ -31,7 +31,11 @@ input[type='time'] {
     html > body {
         width: 390px;
         height: min(844px, 100% - 32px);
+        box-sizing: border-box;
+        padding: 24px 0 8px;
         border-radius: 40px;
+        color-scheme: light dark;
+        background: light-dark(#f4f2ed, #0f1615);
         box-shadow: 0 0 0 8px #17211f;
         contain: paint;
         transform: translateZ(0);

@@ -87,7 +87,7 @@ test('check 6: 2 sessions and 2 days above the step target are 3 of 3', async ({
     });
 
     await expect(app.getRing()).toHaveAccessibleName('3 of 3 sessions, target met');
-    await expect(page.getByText('Walking adds 1')).toBeVisible();
+    await expect(page.getByText('Walking +1')).toBeVisible();
 });
 
 test('check 7: every set at the target with no hard rating takes 10 kg to 12 kg', async ({ app, page }) => {

@@ -33,7 +33,7 @@ export const findRungAbove = (ladder, load) => ladder.find((rung) => rung >= loa
 export const findRungBelow = (ladder, load) => ladder.findLast((rung) => rung <= load - LOAD_TOLERANCE) ?? null;
 
 /** Falls back to the lightest rung, so the result is never 0. Returns null for an empty ladder. */
-export const roundDownToLadder = (ladder, load) =>
+const roundDownToLadder = (ladder, load) =>
     ladder.findLast((rung) => rung < load + LOAD_TOLERANCE) ?? ladder[0] ?? null;
 
 /** The nearest rung, the lighter on a tie, and at most 25% above `load` unless it is the lightest. */

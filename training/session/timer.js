@@ -2,7 +2,7 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { isExerciseFinished } from './sets';
 
 export const REST_SECONDS = { warmUp: 0, impact: 30, lift: 90, coolDown: 0 };
-export const REST_EXTENSION_SECONDS = 30;
+const REST_EXTENSION_SECONDS = 30;
 
 /** Time to get into position before a timed set starts. */
 const COUNT_IN_SECONDS = 5;

@@ -2,7 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { buildRecords } from '../../support/records';
 
 /** A Thursday morning in the default time zone. */
-export const DEFAULT_NOW = '2027-01-07T09:00:00Z';
+const DEFAULT_NOW = '2027-01-07T09:00:00Z';
 const FAR_EXPIRY = '2099-01-01T00:00:00.000Z';
 
 const buildStorage = ({ records, expiresAt, settings, now }) => ({
