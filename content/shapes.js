@@ -24,6 +24,7 @@
  * @property {'dumbbell'|'dumbbellPair'|'machine'|'barbell'|null} implement Set when `loadType` is kg.
  * @property {{kg: {min: number, max: number}, lb: {min: number, max: number}}|null} loadRange Machines and barbells.
  * @property {{kg: ByExperience, lb: ByExperience}|{rank: ByExperience}|null} firstLoads
+ * @property {string|null} householdLoad What she holds in a bodyweight exercise, such as "a loaded bag".
  * @property {number|null} fixedReps The dose of a warm-up, cool-down or stage 0 exercise; timed ones use SECONDS_PER_REP.
  * @property {0|1|2|3|null} impactStage Impact block only: 0 balance, 1 gentle heel drops, 2 firm drops and stomps, 3 jumps.
  *

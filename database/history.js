@@ -12,12 +12,12 @@ const COMPLETED_IN_APP_SQL = "status = 'completed' AND source IN ('app', 'manual
 const HAS_DONE_SET_SQL = 'EXISTS (SELECT 1 FROM setLogs WHERE sessionExerciseId = sessionExercises.id AND done = 1)';
 const NEWEST_FIRST_SQL = 'sessions.date DESC, sessions.startedAt DESC, sessions.rowid DESC';
 
-/** The latest `limit` past sessions, each with its set count and volume. An empty abandoned one is left out. */
+/** The latest `limit` past sessions, with their lift sets and volume. An abandoned one with no lift is left out. */
 export const selectPastSessions = (connection, limit) =>
     selectRecords(
         connection,
         `SELECT id, date, energy, status, foundationsNumber, source, title,
-            (SELECT count(*) FROM ${DONE_SETS_SQL} WHERE sessionId = sessions.id) AS setCount,
+            (SELECT count(*) FROM ${DONE_SETS_SQL} WHERE sessionId = sessions.id AND block = 'lift') AS setCount,
             (SELECT total(${VOLUME_SQL}) FROM ${DONE_SETS_SQL} WHERE sessionId = sessions.id) AS volumeKg
          FROM ${SESSIONS_BY_DATE_SQL} WHERE status = 'completed' OR (status = 'abandoned' AND setCount > 0)
          ORDER BY ${NEWEST_FIRST_SQL} LIMIT ?`,
@@ -28,7 +28,7 @@ export const selectSessionTotals = (connection, sessionId) =>
     selectRecord(
         connection,
         `SELECT count(*) AS setCount, total(${VOLUME_SQL}) AS volumeKg, total(${UNLOADED_REPS_SQL}) AS unloadedRepCount
-         FROM ${DONE_SETS_SQL} WHERE sessionId = ?`,
+         FROM ${DONE_SETS_SQL} WHERE sessionId = ? AND block = 'lift'`,
         [sessionId],
     );
 

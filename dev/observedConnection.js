@@ -1,11 +1,15 @@
 import { openConnection } from '../device/sqlite';
+import { createTaskQueue } from '../utils/taskQueue';
 import { getSettings } from './settings';
 
 export const connectionStats = { rowsRead: 0 };
 
+// After a relaunch, the stopped app's queue may still be writing to the shared connection.
+const enqueueTransaction = createTaskQueue();
+
 const observeConnection = (connection) => ({
     execAsync: (sql) => connection.execAsync(sql),
-    withTransactionAsync: (task) => connection.withTransactionAsync(task),
+    withTransactionAsync: (task) => enqueueTransaction(() => connection.withTransactionAsync(task)),
     runAsync: async (sql, params = []) => {
         if (getSettings().storage === 'full') throw new Error('database or disk is full');
         return connection.runAsync(sql, params);

@@ -30,3 +30,7 @@ export const parseCheckInForm = ({ hotFlashesText, ...fields }) => {
     const isValid = !Object.values(errors).some(Boolean);
     return { errors, checkIn: isValid ? { ...fields, hotFlashes: hotFlashes.value } : null };
 };
+
+const STRONG_JOINT_PAIN = 4;
+
+export const hasStrongJointPain = ({ joints }) => joints >= STRONG_JOINT_PAIN;

@@ -49,6 +49,7 @@ export const formatPrescription = (prescription, exercise, profile) => {
     const amounts = repCounts.map((repCount) => getSetAmount({ reps: repCount }, measure)).join('–');
     const dose = `${targetSets} × ${amounts}${getAmountSuffix(measure)}${sideText}`;
 
+    if (exercise.householdLoad) return `${dose} with ${exercise.householdLoad}`;
     if (loadType === 'bodyweight') return exercise.block === 'lift' ? `${dose}, bodyweight` : dose;
     const load = formatLoad(targetLoad, loadType, profile);
     if (loadType === 'band') return `${dose}, ${load}`;

@@ -1,19 +1,19 @@
 import { useCallback } from 'react';
-import IconBadge from '../../components/base/IconBadge';
 import IconButton from '../../components/controls/IconButton';
+import Notice from '../../components/feedback/Notice';
 import QueryResult from '../../components/feedback/QueryResult';
 import Card from '../../components/layout/Card';
-import LinkCard from '../../components/layout/LinkCard';
 import Screen from '../../components/layout/Screen';
 import DayMarks from '../../components/calendar/DayMarks';
 import WeekOverview from '../../components/calendar/WeekOverview';
 import { useServices } from '../../context/ServicesContext';
-import { useStores, useToday } from '../../context/StoresContext';
+import { useAccessLevel, useStores, useToday } from '../../context/StoresContext';
 import { useQuery } from '../../context/useQuery';
 import { getWeekHeadline } from '../../training/week';
 import { formatLongDate } from '../../utils/dates';
 import { useSubscriberNavigation } from '../access/useSubscriberNavigation';
 import BenchmarkOffer from '../benchmarks/BenchmarkOffer';
+import CheckInCard from '../checkIn/CheckInCard';
 import SessionEntry from '../planning/SessionEntry';
 import StepsCard from '../steps/StepsCard';
 
@@ -26,6 +26,7 @@ const HomeScreen = ({ navigation }) => {
     const { clock } = useServices();
     const { plan, steps, checkIns, benchmarks } = useStores();
     const today = useToday();
+    const accessLevel = useAccessLevel();
     const navigateAsSubscriber = useSubscriberNavigation();
 
     const query = useQuery(
@@ -50,6 +51,12 @@ const HomeScreen = ({ navigation }) => {
                 <IconButton icon="settings-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
             }
         >
+            {accessLevel === 'lapsed' && (
+                <Notice
+                    icon="lock-closed-outline"
+                    message="Your subscription has ended. Progress and your past sessions stay open."
+                />
+            )}
             <QueryResult query={query} placeholderHeight={340}>
                 {({ week, context, stepDay, checkIn, offerContext }) => (
                     <>
@@ -59,15 +66,7 @@ const HomeScreen = ({ navigation }) => {
                             <SessionEntry context={context} />
                         </Card>
                         <StepsCard stepDay={stepDay} onPress={() => navigateAsSubscriber('Steps')} />
-                        {!checkIn && (
-                            <LinkCard
-                                background="plumWash"
-                                leading={<IconBadge icon="sunny" tone="plum" isFilled />}
-                                title="How are you today?"
-                                detail="A check-in takes a moment"
-                                onPress={() => navigateAsSubscriber('CheckIn')}
-                            />
-                        )}
+                        <CheckInCard checkIn={checkIn} onPress={() => navigateAsSubscriber('CheckIn')} />
                         <BenchmarkOffer offerContext={offerContext} />
                     </>
                 )}

@@ -56,7 +56,7 @@ const PaywallScreen = ({ navigation, route }) => {
 
     return (
         <Screen
-            overline={canClose ? 'Your records are all still here' : 'Your plan is ready'}
+            overline={canClose ? 'Your subscription has ended' : 'Your plan is ready'}
             title={canClose ? 'Pick up where you left off' : 'Start getting stronger'}
             action={canClose && <IconButton icon="close" label="Close" onPress={navigation.goBack} />}
             footer={

@@ -10,6 +10,7 @@ import { useStores } from '../../context/StoresContext';
 import { useAction } from '../../context/useAction';
 import { formatCount } from '../../utils/text';
 import UnitsChoice from '../profile/UnitsChoice';
+import FamiliarLiftOffers from './FamiliarLiftOffers';
 import ImportPreview from './ImportPreview';
 
 const INSTRUCTIONS = [
@@ -40,6 +41,7 @@ const ImportScreen = ({ navigation }) => {
                     You will find them in Train and Progress. Matched lifts that are new to Oakrise start from the
                     weights that you last used.
                 </Text>
+                <FamiliarLiftOffers />
             </Screen>
         );
     }

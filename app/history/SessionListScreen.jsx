@@ -14,12 +14,14 @@ import { formatDate, formatLongDate, getMonthStart } from '../../utils/dates';
 import { describeSessionKind, getSessionTitle } from '../../utils/sessionText';
 import { formatVolume } from '../../utils/setText';
 import { formatCount } from '../../utils/text';
+import { useSubscriberNavigation } from '../access/useSubscriberNavigation';
 
 const FIRST_PAGE_SIZE = 20;
 
 /** A ListScreen of past sessions by month, which loads more as she scrolls. */
 const SessionListScreen = (screenProps) => {
     const navigation = useNavigation();
+    const navigateAsSubscriber = useSubscriberNavigation();
     const { history } = useStores();
     const { units } = useProfile();
     const [limit, setLimit] = useState(FIRST_PAGE_SIZE);
@@ -62,6 +64,8 @@ const SessionListScreen = (screenProps) => {
                             icon="time-outline"
                             title="No sessions yet"
                             message="Each session that you finish will be listed here."
+                            actionLabel="Import from Strong or Hevy"
+                            onAction={() => navigateAsSubscriber('Import')}
                         />
                     )}
                 </QueryResult>

@@ -33,7 +33,7 @@ const WelcomeScreen = ({ navigation }) => {
                     begin, and stop if anything hurts or feels wrong.
                 </Text>
                 <Button
-                    label="When to ask first"
+                    label="When to ask a clinician first"
                     variant="secondary"
                     onPress={() => navigation.navigate('Safety', { topic: 'screening' })}
                 />

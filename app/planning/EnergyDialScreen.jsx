@@ -75,6 +75,9 @@ const EnergyDialScreen = ({ navigation }) => {
                 background="card"
                 isTile
             />
+            <Text variant="small" color="inkSoft" isCentered>
+                All three count the same towards your week.
+            </Text>
             <QueryResult query={contextQuery} placeholderHeight={170}>
                 {(context) => (
                     <PlanPreview
@@ -90,9 +93,6 @@ const EnergyDialScreen = ({ navigation }) => {
                 />
             )}
             <AwayEquipmentCard equipment={awayEquipment} onChange={setAwayEquipment} />
-            <Text variant="small" color="inkSoft" isCentered>
-                All three count the same towards your week.
-            </Text>
         </Screen>
     );
 };

@@ -7,7 +7,7 @@ import { sumBy } from '../../utils/arrays';
 
 const LIFT_DETAILS = {
     low: 'Fewer sets, and lighter where it can be',
-    steady: 'Your usual weights and reps',
+    steady: 'The full session, as planned',
     strong: 'An extra set on the first two lifts',
 };
 
@@ -36,7 +36,7 @@ const PlanPreview = ({ plan: { prescriptions, minutes }, energy }) => {
             <MediaRow
                 leading={<IconBadge icon="barbell" />}
                 title={`${lifts.length} lifts, ${setsText}`}
-                detail={LIFT_DETAILS[energy]}
+                detail={lifts[0].reason === 'welcomeBack' ? 'Welcome back. Today eases you in.' : LIFT_DETAILS[energy]}
             />
             <MediaRow leading={<IconBadge icon="footsteps" tone="clay" />} {...IMPACT_TEXTS_BY_STAGE[impactStage]} />
         </Card>

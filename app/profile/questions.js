@@ -55,7 +55,7 @@ export const QUESTIONS = {
     },
     impact: {
         title: 'Does any of this apply to you?',
-        hint: 'Sessions include a little impact work, such as heel drops, for your bones. If both apply, choose the last.',
+        hint: 'Sessions include a little impact work, such as heel drops, for your bones. If more than one applies, choose the last.',
         isOptional: true,
         Fields: ImpactFields,
         parse: acceptField('impact'),

@@ -21,5 +21,5 @@ export const describeRequiredDays = ({ afterTraining, otherDays }) => {
     ]
         .filter(({ count }) => count > 0)
         .map(({ count, kind }) => `${count} more ${kind}`);
-    return `Each side takes ${MIN_DAYS_PER_SIDE} check-ins, so this period needs ${formatList(requirements)}.`;
+    return `A fair comparison takes ${MIN_DAYS_PER_SIDE} check-ins of each kind, so this period needs ${formatList(requirements)}.`;
 };

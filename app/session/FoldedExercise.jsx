@@ -41,6 +41,7 @@ const FoldedExercise = ({ sessionExercise, isJustFinished, onOpen }) => {
             </Touchable>
             {isJustFinished && sessionExercise.block === 'lift' && (
                 <EffortChoice
+                    caption="Last set"
                     setName={formatSetName(exercise.name, lastSet)}
                     effort={lastSet.effort}
                     onChange={rating.run}

@@ -37,12 +37,14 @@ const OpenExercise = ({ sessionExercise, onFinished, onSwapped }) => {
     const nextAmount = remainingSets[0] && getSetAmount(remainingSets[0], measure);
     const timerStart = useSubmit(() => startSetTimer(nextAmount));
 
-    const markSet = async ({ setNo }, done) => {
-        await logSet(id, setNo, { done });
-        if (!done) return;
+    const saveSet = async ({ setNo }, changes) => {
+        await logSet(id, setNo, changes);
+        if (!changes.done) return;
         feedback.playTick();
-        setLastTickedSetNo(setNo);
-        if (isExerciseFinished(getSession().exercises.find((other) => other.id === id))) onFinished();
+        const isFinished = isExerciseFinished(getSession().exercises.find((other) => other.id === id));
+        // The last set is rated on the folded card. Chips here would move from under her finger.
+        setLastTickedSetNo(isFinished ? null : setNo);
+        if (isFinished) onFinished();
     };
 
     return (
@@ -65,15 +67,15 @@ const OpenExercise = ({ sessionExercise, onFinished, onSwapped }) => {
                         measure={measure}
                         profile={profile}
                         isEffortShown={block === 'lift' && set.done && set.setNo === lastTickedSetNo}
-                        onDone={(done) => markSet(set, done)}
-                        onRate={(effort) => logSet(id, set.setNo, { effort })}
+                        onDone={(done) => saveSet(set, { done })}
+                        onRate={(effort) => saveSet(set, { effort })}
                         onEdit={() => setEditedSet(set)}
                     />
                 ))}
             </Column>
             {measure === 'seconds' && nextAmount > 0 && (
                 <SubmitButton
-                    label={`Start a ${nextAmount}-second timer`}
+                    label={`Start a ${nextAmount}-second timer${exercise.isPerSide ? ' for one side' : ''}`}
                     icon="timer-outline"
                     variant="secondary"
                     submission={timerStart}
@@ -102,7 +104,7 @@ const OpenExercise = ({ sessionExercise, onFinished, onSwapped }) => {
                     sessionExercise={sessionExercise}
                     set={editedSet}
                     profile={applySessionEquipment(profile, getSession())}
-                    onSave={(changes) => logSet(id, editedSet.setNo, changes)}
+                    onSave={(changes) => saveSet(editedSet, changes)}
                     onClose={() => setEditedSet(null)}
                 />
             )}

@@ -2,11 +2,13 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { DOUBLE_TAP_MS, SPACE } from '../../constants/theme';
 import { useStores } from '../../context/StoresContext';
+import { useTapShield } from '../../context/TapShieldContext';
 import { findCurrentExercise, findUnfinishedExercise } from '../../training/session/sets';
 
 /** Which exercise is open and which has just been finished, and the scrolling that keeps them in view. */
 export const useExerciseFocus = () => {
     const { getSession } = useStores().session;
+    const raiseShield = useTapShield();
     const isMotionReduced = useReducedMotion();
     const [focus, setFocus] = useState(() => ({
         openId: findCurrentExercise(getSession().exercises)?.id ?? null,
@@ -24,7 +26,7 @@ export const useExerciseFocus = () => {
         setFocus({ openId, finishedId: null });
     }, []);
 
-    // The delay keeps the second tap of a double tap off the next exercise's tick.
+    // The delay and the shield keep a late tap off the next exercise's tick.
     const onFinished = useCallback(
         (finishedId) => {
             advanceTimeoutRef.current = setTimeout(() => {
@@ -34,10 +36,11 @@ export const useExerciseFocus = () => {
                     exercises.findIndex(({ id }) => id === finishedId),
                 );
                 scrollTargetIdRef.current = finishedId;
+                raiseShield();
                 setFocus({ openId: nextExercise?.id ?? null, finishedId });
             }, DOUBLE_TAP_MS);
         },
-        [getSession],
+        [getSession, raiseShield],
     );
 
     const onPositioned = useCallback(

@@ -15,8 +15,11 @@ import { getLadder } from '../../training/loads/ladder';
 import { describeReason } from '../../training/loads/reasons';
 import { formatLoad, formatSet } from '../../utils/setText';
 
+const NEARBY_RUNG_COUNT = 4;
+
 const NextLoadSheet = ({ exercise, load, onChoose, onClose }) => {
     const profile = useProfile();
+    const ladder = getLadder(exercise, profile);
     const choice = useSubmit(async (rung) => {
         await onChoose(rung);
         onClose();
@@ -28,7 +31,7 @@ const NextLoadSheet = ({ exercise, load, onChoose, onClose }) => {
             footer={choice.error && <ErrorNotice error={choice.error} />}
         >
             <LoadChoice
-                ladder={getLadder(exercise, profile)}
+                ladder={ladder.filter((rung, index) => Math.abs(index - ladder.indexOf(load)) <= NEARBY_RUNG_COUNT)}
                 loadType={exercise.loadType}
                 load={load}
                 profile={profile}
@@ -54,7 +57,7 @@ const NextTimeRow = ({ sessionId, nextTime }) => {
     const getOfferLabel = () =>
         offer.type === 'heavier'
             ? `Try ${formatLoad(offer.load, exercise.loadType, profile)}`
-            : `Go ${offer.type}: ${offer.exercise.name}`;
+            : `${offer.type === 'harder' ? 'Move up' : 'Ease back'} to ${offer.exercise.name}`;
 
     return (
         <Column role="group" aria-label={`${exercise.name}, next time`} gap="xs" style={styles.row}>
@@ -76,7 +79,7 @@ const NextTimeRow = ({ sessionId, nextTime }) => {
                 )}
             </Row>
             <Text variant="small" color="inkSoft">
-                {describeReason({ ...exercise, reason })}
+                {describeReason(reason, exercise)}
             </Text>
             {replacement && (
                 <Text variant="small" color="accent">

@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import Button from '../../components/controls/Button';
+import Notice from '../../components/feedback/Notice';
 import QueryResult from '../../components/feedback/QueryResult';
 import Card from '../../components/layout/Card';
 import ListGroup from '../../components/layout/ListGroup';
@@ -12,6 +13,7 @@ import { useQuery } from '../../context/useQuery';
 import { listNextTime } from '../../training/loads/nextTime';
 import { isMainTrackOffered } from '../../training/planning/foundations';
 import { getWeekHeadline } from '../../training/week';
+import { formatFullDate } from '../../utils/dates';
 import MainTrackOffer from '../planning/MainTrackOffer';
 import NextTimeRow from './NextTimeRow';
 import PersonalBests from './PersonalBests';
@@ -42,9 +44,22 @@ const SummaryScreen = ({ navigation, route }) => {
                         {isMainTrackOffered(context) && !isOfferDeclined && (
                             <MainTrackOffer onDecline={() => setIsOfferDeclined(true)} />
                         )}
-                        <Card>
-                            <WeekOverview week={week} headline={getWeekHeadline(week)} />
-                        </Card>
+                        {session.track === 'foundations' && context.profile.track === 'main' && (
+                            <Notice
+                                role="status"
+                                icon="checkmark-circle"
+                                message="You are on the main track from your next session."
+                            />
+                        )}
+                        {session.weekStart === week.weekStart ? (
+                            <Card>
+                                <WeekOverview week={week} headline={getWeekHeadline(week)} />
+                            </Card>
+                        ) : (
+                            <Notice
+                                message={`This counts for the week of ${formatFullDate(session.weekStart)}, when you began it.`}
+                            />
+                        )}
                         <PersonalBests sessionId={sessionId} />
                         <SectionTitle>Next time</SectionTitle>
                         <ListGroup>

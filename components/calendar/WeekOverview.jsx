@@ -21,10 +21,12 @@ const WeekOverview = ({ week, headline }) => {
                     {formatCount(week.daysRemaining, 'day')} left
                 </Text>
                 <Heading>{headline}</Heading>
-                <Row gap="s">
-                    <Icon name="barbell" size={20} color="accent" />
-                    <Text>{formatCount(week.sessionCount, 'session')}</Text>
-                </Row>
+                {week.sessionCount > 0 && (
+                    <Row gap="s">
+                        <Icon name="barbell" size={20} color="accent" />
+                        <Text>{formatCount(week.sessionCount, 'session')}</Text>
+                    </Row>
+                )}
                 {week.walkingCredit > 0 && (
                     <Row gap="s">
                         <Icon name="walk" size={20} color="ochre" />

@@ -8,9 +8,9 @@ const SessionTotals = ({ session, totals: { setCount, volumeKg, unloadedRepCount
     const tiles = [
         seconds > 0 &&
             seconds <= MAX_SESSION_SECONDS && { value: `${Math.max(1, Math.round(seconds / 60))} min`, label: 'Time' },
-        { value: formatNumber(setCount), label: setCount === 1 ? 'Set' : 'Sets' },
+        { value: formatNumber(setCount), label: setCount === 1 ? 'Lift set' : 'Lift sets' },
         volumeKg > 0 && { value: formatVolume(volumeKg, units), label: 'Volume' },
-        unloadedRepCount > 0 && { value: formatNumber(unloadedRepCount), label: 'Bodyweight and band reps' },
+        unloadedRepCount > 0 && { value: formatNumber(unloadedRepCount), label: volumeKg > 0 ? 'Other reps' : 'Reps' },
     ];
     return <StatTiles tiles={tiles.filter(Boolean)} />;
 };

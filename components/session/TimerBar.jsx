@@ -4,6 +4,7 @@ import { useNow } from '../../context/useNow';
 import { formatDuration } from '../../utils/text';
 import Text from '../base/Text';
 import Button from '../controls/Button';
+import Notice from '../feedback/Notice';
 import ProgressRing from '../feedback/ProgressRing';
 
 const REDRAW_MS = 250;
@@ -15,9 +16,10 @@ const TimerBar = ({ timer, onExtend, onStop }) => {
     const now = useNow(REDRAW_MS);
     const start = Date.parse(timer.startedAt);
     const end = Date.parse(timer.endsAt);
-    if (now >= end) return null;
-
     const isRest = timer.kind === 'rest';
+    if (now >= end)
+        return isRest ? null : <Notice icon="timer-outline" message="Time is up. Tick the set when it is done." />;
+
     const isCountingIn = !isRest && now < start;
     const setLabel = isCountingIn ? 'Get ready' : 'Go';
     const label = isRest ? 'Rest' : setLabel;

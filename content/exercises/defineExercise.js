@@ -12,6 +12,7 @@ const BODYWEIGHT_LIFT_DEFAULTS = {
     implement: null,
     loadRange: null,
     firstLoads: null,
+    householdLoad: null,
     fixedReps: null,
     impactStage: null,
 };

@@ -51,8 +51,8 @@ const describePrescription = (prescription, profile) => {
         targetReps: prescription.targetReps,
         load: prescription.targetLoad,
         heading: formatPrescription(prescription, exercise, profile),
-        repGoal: describeRepGoal(prescription),
-        reason: describeReason(prescription),
+        repGoal: describeRepGoal(prescription, exercise, profile),
+        reason: describeReason(prescription.reason, exercise),
     };
 };
 

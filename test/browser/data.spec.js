@@ -105,6 +105,17 @@ test.describe('a Strong file with no unit', () => {
         expect((await app.readRecords()).sessionExercises).toMatchObject([{ exerciseId: 'goblet-box-squat' }]);
     });
 
+    test('offers her own lift in place of a planned one that is new to her', async ({ app }) => {
+        for (const name of [/Matched to Goblet squat/, /^High-seat goblet squat/, 'Import 1 session'])
+            await app.pressButton(name);
+        await app.pressButton('Use High-seat goblet squat instead');
+
+        await expect(app.getButton(/instead$/)).toHaveCount(0);
+        expect((await app.readRecords()).rememberedSwaps).toEqual([
+            { exerciseId: 'goblet-squat', replacementId: 'goblet-box-squat' },
+        ]);
+    });
+
     test('says so when it cannot be saved', async ({ app, page }) => {
         await app.changeSettings({ storage: 'full' });
         await app.pressButton('Import 1 session');

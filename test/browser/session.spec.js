@@ -42,6 +42,15 @@ test('dragging the dial changes the energy and its preview', async ({ app, page 
     await expect(page.getByText('4 lifts, 2 sets each')).toBeVisible();
 });
 
+test('the last set of a lift can be rated after the next lift has opened', async ({ app, page }) => {
+    await openSquat(app);
+    await app.tickSets(SQUAT, [1, 2, 3]);
+    await app.chooseRadio(`${SQUAT}, set 3, felt hard`);
+
+    await expect(page.getByRole('radio', { name: 'set 3, felt hard' })).toBeChecked();
+    await expect(app.getTick('Overhead press', 1)).not.toBeChecked();
+});
+
 test('a reload keeps the ticked set and the rest timer', async ({ app, page }) => {
     await openSquat(app);
     await app.tickSets(SQUAT, [1]);
@@ -59,8 +68,8 @@ test('a session killed mid-way is offered the next morning with its sets and rat
     await openSetEditor(app, 2);
     await page.getByRole('textbox', { name: 'Reps' }).fill('8');
     await expect(page.getByRole('radio', { name: 'This set, felt hard' })).toBeChecked();
-    await app.pressButton('Save set');
-    await app.tickSets(SQUAT, [2]);
+    await app.pressButton('Save and tick');
+    await expect(app.getTick(SQUAT, 2)).toBeChecked();
 
     await page.clock.setSystemTime(new Date('2027-01-08T07:00:00Z'));
     await page.reload();

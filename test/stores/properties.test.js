@@ -100,7 +100,9 @@ describe('after any history', () => {
     test('every lift that she has done comes with a reason', () =>
         assertAfterAnyHistory(async (app, session) => {
             const changes = await compareAround(app, session);
-            expect(changes.filter(({ after }) => !describeReason(after))).toEqual([]);
+            expect(changes.filter(({ after }) => !describeReason(after.reason, getExercise(after.exerciseId)))).toEqual(
+                [],
+            );
         }));
 
     test('Low never exceeds Steady in load or reps', () =>

@@ -106,6 +106,7 @@ describe('display', () => {
         [{ exerciseId: 'one-arm-row' }, '3 × 10 each side at 10 kg'],
         [{ exerciseId: 'farmer-carry' }, '3 × 30 s at 10 kg each hand'],
         [{ exerciseId: 'band-row', workingLoad: 2 }, '3 × 10, Red band'],
+        [{ exerciseId: 'bag-carry', workingLoad: null }, '3 × 30 s with two loaded bags'],
         [{ exerciseId: 'glute-bridge', workingLoad: null }, '3 × 10, bodyweight'],
     ])('the prescription for %j reads "%s"', (state, expected) => {
         const prescription = prescribeFrom(state);

@@ -50,6 +50,8 @@ const runSession = ({
     };
 };
 
+const readReason = ({ reason, exerciseId }) => describeReason(reason, getExercise(exerciseId));
+
 const ALL_EASY = ['easy', 'easy', 'easy'];
 const AFTER_ONE_HARD = { workingLoad: 12, reps: 8, hardCount: 1 };
 const AFTER_LOAD_DROP = { workingLoad: 10, targetReps: 15 };
@@ -137,7 +139,7 @@ describe.each(CASES)('after %s', (name, session, [targetLoad, reps, targetReps])
     });
 
     test('she gets a reason', () => {
-        expect(describeReason(runSession(session))).toMatch(/^[A-Z].+\.$/);
+        expect(readReason(runSession(session))).toMatch(/^[A-Z].+\.$/);
     });
 });
 
@@ -190,8 +192,8 @@ describe('after a break', () => {
     });
 
     test('she gets a welcome and no word on the gap', () => {
-        expect(describeReason(runSession({ state: { lastDoneOn: getDaysAgo(30) }, setCount: 0 }))).toBe(
-            'Welcome back. This eases you in.',
+        expect(readReason(runSession({ state: { lastDoneOn: getDaysAgo(30) }, setCount: 0 }))).toBe(
+            'Welcome back to this one. Ease in gently.',
         );
     });
 });
@@ -244,8 +246,10 @@ describe('Hard is preselected', () => {
     });
 });
 
-test('reps below the target say what earns the next weight', () => {
-    expect(describeRepGoal({ reps: 8, targetReps: 10, loadType: 'kg', measure: 'reps' })).toBe(
-        '8 reps today. Next weight at 10.',
-    );
+test.each([
+    [12, '8 reps today. Next weight at 10.'],
+    [40, '8 reps today. Building to 10.'],
+])('reps below the target at %d kg read "%s"', (workingLoad, expected) => {
+    const prescription = runSession({ state: { workingLoad }, efforts: ['hard'] });
+    expect(describeRepGoal(prescription, getExercise('goblet-squat'), buildContext().profile)).toBe(expected);
 });

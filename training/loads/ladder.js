@@ -7,6 +7,7 @@ import { convertToKg } from '../../utils/units';
 const DEFAULT_DUMBBELLS = { kg: createRange(2, 40, 2), lb: [3, 5, 8, 10, 12, ...createRange(15, 90, 5)] };
 const GYM_INCREMENT = { kg: 5, lb: 10 };
 const MAX_SNAP_UP_RATIO = 1.25;
+const MAX_INCREMENT_RATIO = 2;
 
 // Half of the displayed precision, so that loads that read the same compare as equal.
 const LOAD_TOLERANCE = 0.05;
@@ -31,6 +32,14 @@ export const exceedsRatio = (load, baseLoad, ratio) => load > baseLoad * ratio +
 export const findRungAbove = (ladder, load) => ladder.find((rung) => rung >= load + LOAD_TOLERANCE) ?? null;
 
 export const findRungBelow = (ladder, load) => ladder.findLast((rung) => rung <= load - LOAD_TOLERANCE) ?? null;
+
+/** The next rung, or null when there is none or it is more than double. */
+export const findReachableRung = (ladder, load) => {
+    const nextRung = findRungAbove(ladder, load);
+    // The lightest rung is prescribed for any load below it, however large the ratio.
+    const isTooFar = nextRung !== ladder[0] && exceedsRatio(nextRung, load, MAX_INCREMENT_RATIO);
+    return isTooFar ? null : nextRung;
+};
 
 /** Falls back to the lightest rung, so the result is never 0. Returns null for an empty ladder. */
 const roundDownToLadder = (ladder, load) =>

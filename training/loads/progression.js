@@ -1,4 +1,4 @@
-import { exceedsRatio, findRungAbove, findRungBelow, getLadder, isSameLoad, snapToLadder } from './ladder';
+import { exceedsRatio, findReachableRung, findRungBelow, getLadder, isSameLoad, snapToLadder } from './ladder';
 import { BASE_REPS, resolveLiftState } from './liftState';
 import { assessPerformance } from './performance';
 
@@ -10,7 +10,6 @@ const REP_DECREMENT_AFTER_HARD = 2;
 const TARGET_INCREMENT_WITHOUT_RUNG = 2;
 const TARGET_INCREMENT_WHEN_STAYING = 5;
 const LARGE_INCREMENT_RATIO = 1.25;
-const MAX_INCREMENT_RATIO = 2;
 
 // Each rule takes { state, performance, ladder, exercise } and returns the LiftState fields that it changes.
 
@@ -39,13 +38,6 @@ const getIncreasedReps = (performance, targetReps) =>
     Math.min(targetReps, performance.lowestReps + (performance.isAllEasy ? 2 : 1));
 
 const getRepsAtHeavierLoad = (state) => (state.targetReps > BASE_REPS ? REPS_AFTER_RAISED_TARGET : BASE_REPS);
-
-const findReachableRung = (ladder, load) => {
-    const nextRung = findRungAbove(ladder, load);
-    // The lightest rung is prescribed for any load below it, however large the ratio.
-    const isTooFar = nextRung !== ladder[0] && exceedsRatio(nextRung, load, MAX_INCREMENT_RATIO);
-    return isTooFar ? null : nextRung;
-};
 
 const isPrescribedLoad = ({ state, performance, ladder }) =>
     isSameLoad(performance.load, snapToLadder(ladder, state.workingLoad));

@@ -9,9 +9,10 @@ const LOW_ENERGY_LOAD_RATIO = 0.8;
  * 'targetSets'|'reps'|'targetReps'|'targetLoad'|'reason'|'stateBefore'>} Prescription
  */
 
-const selectReason = (state, steadyLoad, targetLoad) => {
+const selectReason = ({ state, steadyLoad, targetLoad, energy }) => {
     if (state.reason === 'welcomeBack' || state.reason === 'firstTime') return state.reason;
-    if (!isSameLoad(targetLoad, steadyLoad)) return 'lowEnergy';
+    if (energy === 'low') return isSameLoad(targetLoad, steadyLoad) ? 'lowEnergySets' : 'lowEnergy';
+    if (state.reason === 'imported') return state.reason;
     if (steadyLoad !== null && !isSameLoad(steadyLoad, state.workingLoad)) return 'nearestLoad';
     return state.reason;
 };
@@ -24,7 +25,7 @@ const prescribeLift = (exercise, { profile, liftStates, today }, energy) => {
         energy === 'low'
             ? reduceLoad(exercise, getLadder(exercise, profile), steadyLoad, LOW_ENERGY_LOAD_RATIO)
             : steadyLoad;
-    const reason = selectReason(state, steadyLoad, targetLoad);
+    const reason = selectReason({ state, steadyLoad, targetLoad, energy });
     return { reps: state.reps, targetReps: state.targetReps, targetLoad, reason, stateBefore };
 };
 

@@ -76,7 +76,7 @@ const describeSymptom = ({ buckets, totals }, symptom) => {
 
     const averages = buckets.map((bucket) => getSymptomAverage(bucket, symptom)).filter((average) => average !== null);
     const [min, max] = [Math.min(...averages), Math.max(...averages)].map(formatSymptomAverage);
-    const rangeText = min === max ? '' : `, and its line runs between ${min} and ${max}`;
+    const rangeText = min === max ? '' : `, with averages from ${min} to ${max}`;
     const countText = formatCount(totals.checkInCount, 'check-in');
     return `${symptom.label} averaged ${describeAverage(totals, symptom)} over ${countText}${rangeText}.`;
 };

@@ -1,9 +1,11 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import Button from '../../../components/controls/Button';
 import Stepper from '../../../components/controls/Stepper';
 import ErrorNotice from '../../../components/feedback/ErrorNotice';
 import Notice from '../../../components/feedback/Notice';
 import Card from '../../../components/layout/Card';
+import Row from '../../../components/layout/Row';
 import EffortChoice from '../../../components/session/EffortChoice';
 import LoadChoice from '../../../components/session/LoadChoice';
 import Sheet from '../../../components/sheets/Sheet';
@@ -26,10 +28,12 @@ const SetEditorSheet = ({ sessionExercise, set, profile, onSave, onRemove, onClo
         chosenEffort: null,
     };
     const [form, setForm] = useState(initialForm);
-    const [isSubmitted, setIsSubmitted] = useState(false);
+    // The extra changes of the button that she pressed, or null until she presses one.
+    const [submittedChanges, setSubmittedChanges] = useState(null);
+    const isSubmitted = submittedChanges !== null;
     const changeForm = (changes) => {
         setForm({ ...form, ...changes });
-        setIsSubmitted(false);
+        setSubmittedChanges(null);
     };
 
     // An imported exercise may have no catalogue entry, or another load type than the catalogue's.
@@ -42,14 +46,14 @@ const SetEditorSheet = ({ sessionExercise, set, profile, onSave, onRemove, onClo
     const isValid = !load.error && !amount.error;
     const needsConfirmation = isValid && isLoadTyped && needsLoadConfirmation(sessionExercise, load.value);
 
-    const save = useSubmit(async () => {
-        await onSave({ ...amount.value, load: load.value, effort });
+    const save = useSubmit(async (extraChanges) => {
+        await onSave({ ...amount.value, load: load.value, effort, ...extraChanges });
         onClose();
     });
 
-    const submitForm = () => {
-        setIsSubmitted(true);
-        if (isValid && !needsConfirmation) save.run();
+    const submitForm = (extraChanges) => {
+        setSubmittedChanges(extraChanges);
+        if (isValid && !needsConfirmation) save.run(extraChanges);
     };
 
     const setName = formatSetName(getExerciseName(sessionExercise), set);
@@ -61,11 +65,25 @@ const SetEditorSheet = ({ sessionExercise, set, profile, onSave, onRemove, onClo
                     tone="ochre"
                     message={`That is more than double the ${formatWeight(targetLoad, units)} in your plan. Is it right?`}
                 >
-                    <Button label={`Yes, save ${formatWeight(load.value, units)}`} variant="plain" onPress={save.run} />
+                    <Button
+                        label={`Yes, save ${formatWeight(load.value, units)}`}
+                        variant="plain"
+                        onPress={() => save.run(submittedChanges)}
+                    />
                 </Notice>
             )}
             <ErrorNotice error={save.error} />
-            <Button label="Save set" onPress={submitForm} />
+            <Row gap="s" isWrapping style={styles.buttons}>
+                <Button
+                    label="Save set"
+                    variant={set.done ? 'primary' : 'secondary'}
+                    onPress={() => submitForm({})}
+                    style={styles.button}
+                />
+                {!set.done && (
+                    <Button label="Save and tick" onPress={() => submitForm({ done: true })} style={styles.button} />
+                )}
+            </Row>
         </>
     );
 
@@ -119,5 +137,7 @@ const SetEditorSheet = ({ sessionExercise, set, profile, onSave, onRemove, onClo
         </Sheet>
     );
 };
+
+const styles = StyleSheet.create({ buttons: { alignItems: 'stretch' }, button: { flexGrow: 1 } });
 
 export default SetEditorSheet;

@@ -4,6 +4,7 @@ export const CARRY_EXERCISES = [
     {
         id: 'backpack-walk',
         name: 'Backpack walk',
+        householdLoad: 'a loaded backpack',
         aliases: ['Rucksack walk', 'Rucking'],
         level: 1,
         jointStress: [],
@@ -22,6 +23,7 @@ export const CARRY_EXERCISES = [
     {
         id: 'hug-carry',
         name: 'Bag hug carry',
+        householdLoad: 'a loaded bag',
         aliases: ['Bear hug carry'],
         level: 1,
         jointStress: [],
@@ -41,6 +43,7 @@ export const CARRY_EXERCISES = [
     {
         id: 'bag-hold',
         name: 'Bag grip hold',
+        householdLoad: 'two loaded bags',
         aliases: ['Shopping bag hold'],
         level: 1,
         jointStress: ['wrist'],
@@ -59,6 +62,7 @@ export const CARRY_EXERCISES = [
     {
         id: 'bag-carry',
         name: 'Shopping bag carry',
+        householdLoad: 'two loaded bags',
         aliases: ['Two-bag carry', 'Grocery carry'],
         level: 1,
         jointStress: ['wrist'],
@@ -78,6 +82,7 @@ export const CARRY_EXERCISES = [
     {
         id: 'one-bag-carry',
         name: 'One-bag carry',
+        householdLoad: 'a loaded bag',
         aliases: ['One-sided bag carry'],
         level: 2,
         jointStress: ['wrist', 'lowerBack'],

@@ -49,6 +49,7 @@ export const BODYWEIGHT_PULL_EXERCISES = [
     {
         id: 'bag-row',
         name: 'One-arm bag row',
+        householdLoad: 'a loaded bag',
         aliases: ['Shopping bag row'],
         level: 1,
         jointStress: ['wrist'],
@@ -103,6 +104,7 @@ export const BODYWEIGHT_PULL_EXERCISES = [
     {
         id: 'backpack-row',
         name: 'Bent-over backpack row',
+        householdLoad: 'a loaded backpack',
         aliases: ['Rucksack row'],
         level: 2,
         jointStress: ['wrist', 'lowerBack'],

@@ -29,7 +29,7 @@ export const TOURS = {
         await inspect();
         await app.changeSettings({ storage: 'working' });
         await app.pressButton('Try again');
-        await visitEach(tour, ['When to ask first', 'Back', 'I understand']);
+        await visitEach(tour, ['When to ask a clinician first', 'Back', 'I understand']);
         await page.getByRole('checkbox', { name: /^Dumbbells/ }).click();
         await page.getByRole('checkbox', { name: /^Resistance bands/ }).click();
         await visitEach(tour, ['Continue']);
