@@ -30,5 +30,6 @@ const createPhoneProject = (platform) => ({
 
 module.exports = {
     testTimeout: 180000,
+    maxWorkers: '100%',
     projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
 };

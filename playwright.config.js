@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { defineConfig } = require('@playwright/test');
 const { getLaunchOptions } = require('./dev/node/chromium');
 
@@ -6,7 +7,8 @@ const port = Number(process.env.TEST_PORT ?? 8099);
 module.exports = defineConfig({
     testDir: 'test/browser',
     fullyParallel: true,
-    workers: '100%',
+    // A test spends part of its time waiting, so one extra worker keeps the cores busy.
+    workers: availableParallelism() + 1,
     timeout: 120000,
     expect: { timeout: 20000 },
     reporter: 'list',

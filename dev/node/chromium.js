@@ -10,5 +10,8 @@ const findChromium = () => {
     return path;
 };
 
-// Skia needs WebGL, which a machine without a GPU gets from the software renderer.
-exports.getLaunchOptions = () => ({ executablePath: findChromium(), args: ['--enable-unsafe-swiftshader'] });
+// Software rendering behaves the same on every machine. Skia still needs WebGL, which SwiftShader provides.
+exports.getLaunchOptions = () => ({
+    executablePath: findChromium(),
+    args: ['--disable-gpu', '--enable-unsafe-swiftshader'],
+});

@@ -128,8 +128,10 @@ test('check 9: refusing step access reverts the toggle and offers manual entry',
 });
 
 test('check 10: offline with a valid entitlement, a session saves and shows in Progress', async ({ app, page }) => {
-    // The app's own files stand for its bundle. Any request to another host fails the test.
     await app.launch({ settings: { billing: 'unreachable' } });
+    // A browser downloads Skia, which a phone has built in.
+    await page.evaluate(() => globalThis.oakriseDev.services.prepareCharts());
+    await page.context().setOffline(true);
     await app.completeSquatSession();
     await app.pressButton('Done');
 

@@ -237,7 +237,7 @@ test('a timed set counts in, then counts down', async ({ app, page }) => {
     await app.startSession();
     await app.openExercise('Suitcase carry');
     await page.clock.setFixedTime(new Date('2027-01-07T09:10:00Z'));
-    await app.pressButton('Start a 30-second timer');
+    await app.pressButton('Start a 30-second timer for one side');
     await expect(page.getByRole('timer')).toHaveAccessibleName('Get ready, 0:05 left');
 
     await page.clock.setFixedTime(new Date('2027-01-07T09:10:15Z'));

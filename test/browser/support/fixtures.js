@@ -5,6 +5,9 @@ import { buildRecords } from '../../support/records';
 const DEFAULT_NOW = '2027-01-07T09:00:00Z';
 const FAR_EXPIRY = '2099-01-01T00:00:00.000Z';
 
+// Chromium reports its software renderer's stalls, and, in an offline test, pictures that a phone has bundled.
+const BROWSER_MESSAGES = /GL Driver Message|ERR_INTERNET_DISCONNECTED/;
+
 const buildStorage = ({ records, expiresAt, settings, now }) => ({
     'oakrise-dev:settings': settings,
     ...(records && { 'oakrise:disclaimerSeen': true }),
@@ -105,9 +108,8 @@ export const test = base.extend({
         const problems = [];
         page.on('pageerror', (error) => problems.push(error.message));
         page.on('console', (message) => {
-            // Chromium's software renderer reports its own stalls.
-            const isDriverMessage = message.text().includes('GL Driver Message');
-            if (['error', 'warning'].includes(message.type()) && !isDriverMessage) problems.push(message.text());
+            if (['error', 'warning'].includes(message.type()) && !BROWSER_MESSAGES.test(message.text()))
+                problems.push(message.text());
         });
         page.on('request', (request) => {
             if (request.url().startsWith('http') && !request.url().startsWith(baseURL)) problems.push(request.url());
