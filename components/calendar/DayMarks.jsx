@@ -45,6 +45,7 @@ const DayMarks = ({ days, today }) => {
                             day.date === today && styles.today,
                             day.isWalkingDay && styles.walked,
                             day.sessionCount > 0 && styles.trained,
+                            day.sessionCount > 0 && day.isWalkingDay && styles.trainedAndWalked,
                         ]}
                     >
                         {renderContent(day)}
@@ -69,6 +70,7 @@ const makeStyles = ({ colors, space, corner }) =>
         },
         today: { borderWidth: 2, borderColor: colors.accent },
         walked: { backgroundColor: colors.ochreWash },
+        trainedAndWalked: { borderWidth: 3, borderColor: colors.ochreMark },
         trained: { backgroundColor: colors.accent },
     });
 

@@ -73,6 +73,11 @@ describe('autolinking', () => {
         );
     });
 
+    test('finds the receiver that moves the reminder to a new time zone', () => {
+        const { modules: packages } = runAutolinking('resolve', 'android');
+        expect(packages.flatMap(({ projects }) => projects).map(({ name }) => name)).toContain('reminder-time-zone');
+    });
+
     test.each([
         ['ios', 'react-native-health'],
         ['android', 'react-native-health-connect'],
