@@ -41,7 +41,7 @@ export const createAccessStore = ({ services: { billing, flags, clock } }) => {
         if (getLevel() !== level) await saveEntitlement(entitlement);
     };
 
-    const load = async () => {
+    const loadState = async () => {
         state.setState({ entitlement: JSON.parse(await flags.getItem(ENTITLEMENT_KEY)) });
         await checkLevel();
     };
@@ -82,7 +82,7 @@ export const createAccessStore = ({ services: { billing, flags, clock } }) => {
 
     return {
         state,
-        load,
+        loadState,
         getLevel,
         checkLevel,
         refreshEntitlement,

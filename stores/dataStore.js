@@ -10,7 +10,7 @@ import { pickTextFile } from './pickTextFile';
 export const createDataStore = ({ services, database, profile, session, reminders }) => {
     const { clock, files } = services;
 
-    const reloadState = () => Promise.all([session.load(), profile.load()]);
+    const reloadState = () => Promise.all([session.loadState(), profile.loadState()]);
 
     const exportBackup = async () => {
         const now = clock.now();

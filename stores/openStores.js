@@ -37,7 +37,7 @@ export const openStores = async (services) => {
     const imports = createImportStore({ services, database, day });
     const data = createDataStore({ services, database, profile, session, reminders });
 
-    await Promise.all([access.load(), profile.load(), session.load()]);
+    await Promise.all([access.loadState(), profile.loadState(), session.loadState()]);
 
     return {
         day,

@@ -30,7 +30,7 @@ export const createProfileStore = ({ services, database, day }) => {
     const defaultAnswers = { ...DEFAULT_ANSWERS, units: system.getDefaultUnits() };
     const state = createStore(() => ({ profile: null, isDisclaimerSeen: false, onboardingAnswers: defaultAnswers }));
 
-    const load = async () => {
+    const loadState = async () => {
         const [profile, disclaimerFlag] = await Promise.all([
             database.read(selectProfile),
             flags.getItem(DISCLAIMER_KEY),
@@ -81,7 +81,7 @@ export const createProfileStore = ({ services, database, day }) => {
 
     return {
         state,
-        load,
+        loadState,
         getProfile: () => state.getState().profile,
         acceptDisclaimer,
         clearDisclaimer: () => flags.removeItem(DISCLAIMER_KEY),

@@ -37,7 +37,7 @@ export const createSessionStore = ({ services: { clock, createId }, database, ac
         (...args) =>
             enqueueAction(() => getSession() && action(getSession(), ...args));
 
-    const load = async () => {
+    const loadState = async () => {
         const loaded = await database.read(async (connection) => {
             const session = await selectActiveSession(connection);
             return { session, lastSets: await readLastSets(connection, session?.exercises ?? []) };
@@ -142,7 +142,7 @@ export const createSessionStore = ({ services: { clock, createId }, database, ac
 
     return {
         state,
-        load,
+        loadState,
         getSession,
         startSession,
         logSet,

@@ -31,7 +31,7 @@ for (const { name, options, fontScale, runsAxe } of CONDITIONS) {
 
         for (const [tourName, runTour] of Object.entries(TOURS)) {
             test(`every screen and sheet of ${tourName} is accessible`, async ({ app, page }) => {
-                const inspect = async () => {
+                const inspectScreen = async () => {
                     await expect(page.getByRole('heading').last()).toBeVisible();
                     await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
                     const problems = [
@@ -40,7 +40,7 @@ for (const { name, options, fontScale, runsAxe } of CONDITIONS) {
                     ];
                     expect.soft(problems, await app.getTitle().textContent()).toEqual([]);
                 };
-                await runTour({ app, page, inspect });
+                await runTour({ app, page, inspectScreen });
             });
         }
     });

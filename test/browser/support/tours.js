@@ -6,10 +6,10 @@ import { STRONG_CSV } from '../../support/strongFile';
 const HISTORY = generateHistory({ today: '2027-01-07', weekCount: 9, profile: { units: 'lb' } });
 
 /** Presses each button in turn, and inspects what it opens. */
-const visitEach = async ({ app, inspect }, buttonNames) => {
+const visitEach = async ({ app, inspectScreen }, buttonNames) => {
     for (const name of buttonNames) {
         await app.pressButton(name);
-        await inspect();
+        await inspectScreen();
     }
 };
 
@@ -21,12 +21,12 @@ const visitAndLeave = async (tour, buttonNames, exitName) => {
     }
 };
 
-/** Together the tours open every screen and sheet, and call `inspect` on each. */
+/** Together the tours open every screen and sheet, and call `inspectScreen` on each. */
 export const TOURS = {
     'first run': async (tour) => {
-        const { app, page, inspect } = tour;
+        const { app, page, inspectScreen } = tour;
         await app.launch({ records: null, expiresAt: null, settings: { storage: 'unopenable' } });
-        await inspect();
+        await inspectScreen();
         await app.changeSettings({ storage: 'working' });
         await app.pressButton('Try again');
         await visitEach(tour, ['When to ask a clinician first', 'Back', 'I understand']);
@@ -42,28 +42,28 @@ export const TOURS = {
     },
 
     Foundations: async (tour) => {
-        const { app, inspect } = tour;
+        const { app, inspectScreen } = tour;
         await app.launch({
             records: buildRecords({ profile: { track: 'foundations', experience: 'new', equipment: ['bands'] } }),
         });
         await app.openTab('Train');
-        await inspect();
+        await inspectScreen();
         await app.pressButton('Start session');
         await app.pressButton('Confirm Steady');
         await app.getButton('Begin the session').waitFor();
-        await inspect();
+        await inspectScreen();
         await app.pressButton('Begin the session');
         await visitEach(tour, [/^Band .*hold/, /set 1, .* band, change/]);
     },
 
     session: async (tour) => {
-        const { app, page, inspect } = tour;
+        const { app, page, inspectScreen } = tour;
         await app.launch({ records: HISTORY });
-        await inspect();
+        await inspectScreen();
         await app.pressButton('Start session');
         await page.getByRole('switch', { name: 'Away from my kit' }).click();
         await page.getByRole('checkbox', { name: 'Dumbbells' }).click();
-        await inspect();
+        await inspectScreen();
         await app.pressButton('Confirm Steady');
         await app.openExercise('Goblet squat');
         await app.pressButton(/set 1, .* lb, change/);
@@ -72,19 +72,19 @@ export const TOURS = {
         await visitEach(tour, ['Save set']);
         await app.pressButton('Yes, save 102.5 lb');
         await app.tickSets('Goblet squat', [1]);
-        await inspect();
+        await inspectScreen();
         await visitAndLeave(tour, ['Swap Goblet squat', 'Finish session'], 'Close');
         await visitAndLeave(tour, [/how to do it$/, 'When to stop'], 'Back');
         await app.finishEarly();
-        await inspect();
+        await inspectScreen();
         await visitEach(tour, ['Change next Goblet squat load']);
     },
 
     Train: async (tour) => {
-        const { app, inspect } = tour;
+        const { app, inspectScreen } = tour;
         await app.launch({ records: HISTORY });
         await app.openTab('Train');
-        await inspect();
+        await inspectScreen();
         await visitAndLeave(tour, [/^Exercise library/], 'Back');
         await visitAndLeave(tour, ['Add a session for an earlier day'], 'Close');
         await visitEach(tour, [/^Wednesday 6 January/]);
@@ -96,7 +96,7 @@ export const TOURS = {
     },
 
     'check-ins, steps and Learn': async (tour) => {
-        const { app, inspect } = tour;
+        const { app, inspectScreen } = tour;
         const checkIns = [buildCheckIn('2027-01-05', { note: 'Woke at three, then slept well.' })];
         await app.launch({
             records: buildRecords({ checkIns, stepDays: [buildStepDay('2027-01-05', 12480, 'sync')] }),
@@ -105,7 +105,7 @@ export const TOURS = {
         await visitAndLeave(tour, ['Enter today’s steps', 'Tuesday 5 January, has steps'], 'Close');
         await app.pressButton('Back');
         await app.openTab('Learn');
-        await inspect();
+        await inspectScreen();
         await visitAndLeave(tour, [/^What happens to my bones/], 'Back');
         await app.openTab('Check-in');
         await visitEach(tour, [
@@ -117,11 +117,11 @@ export const TOURS = {
     },
 
     Progress: async (tour) => {
-        const { app, page, inspect } = tour;
+        const { app, page, inspectScreen } = tour;
         await app.launch({ records: HISTORY });
         await app.openTab('Progress');
         await page.locator('canvas').first().waitFor();
-        await inspect();
+        await inspectScreen();
         await visitAndLeave(tour, [/^Goblet squat/], 'Close');
         await visitEach(tour, [/^Report for a clinician/]);
         await visitAndLeave(tour, [/^From/], 'Close');
@@ -135,7 +135,7 @@ export const TOURS = {
     },
 
     Settings: async (tour) => {
-        const { app, inspect } = tour;
+        const { app, inspectScreen } = tour;
         await app.launch({
             records: { ...HISTORY, rememberedSwaps: [{ exerciseId: 'goblet-squat', replacementId: 'sit-to-stand' }] },
         });
@@ -144,7 +144,7 @@ export const TOURS = {
         await visitAndLeave(tour, [/^Daily reminder/, 'Delete all data'], 'Close');
         await app.pickFile('Restore a backup', serializeBackup(buildRecords(), new Date('2026-12-04T12:00:00Z')));
         await app.getButton('Cancel').waitFor();
-        await inspect();
+        await inspectScreen();
         await app.pressButton('Cancel');
         await visitEach(tour, ['Import from Strong or Hevy']);
         await app.pickFile(
@@ -152,12 +152,12 @@ export const TOURS = {
             `${STRONG_CSV}2026-06-02 07:30:00,"Legs, at home",1h 5m,"Sled Push",1,900,10,0,0,"","",\n`,
         );
         await app.getTitle('Kilograms or pounds?').waitFor();
-        await inspect();
+        await inspectScreen();
         await app.chooseRadio('kg');
-        await inspect();
+        await inspectScreen();
         await visitAndLeave(tour, [/^Goblet Squat/], 'Close');
         await app.pressButton('Import 1 session');
         await app.getButton('Done').waitFor();
-        await inspect();
+        await inspectScreen();
     },
 };
