@@ -137,6 +137,14 @@ describe('Swap', () => {
         expect(listSets(app.findActiveExercise('sit-to-stand'))).toMatchObject([{ done: false }, { done: false }]);
     });
 
+    test('lets her tick a set of the old exercise again after unticking it', async () => {
+        const app = await openSession();
+        await app.logSets('goblet-squat', [{ load: 8 }]);
+        await swapLift(app, 'goblet-squat', 'sit-to-stand');
+        await app.logSets('goblet-squat', [{ done: false }]);
+        expect(listSets(app.findActiveExercise('goblet-squat'))).toMatchObject([{ load: 8, done: false }]);
+    });
+
     test('keeps the first exercise as the original, however often she swaps', async () => {
         const app = await openSession();
         await swapLift(app, 'goblet-squat', 'sit-to-stand');

@@ -27,7 +27,7 @@ export const createPrescribedSet = (sessionExercise, setNo) => ({
 /** Every set to show: the stored ones and, for the rest, the prescription. */
 export const listSets = (sessionExercise) => {
     const { sets, targetSets, isSwappedOut } = sessionExercise;
-    if (isSwappedOut) return sets.filter((set) => set.done);
+    if (isSwappedOut) return sets;
     const setCount = Math.max(targetSets, ...sets.map((set) => set.setNo));
     return createRange(1, setCount).map(
         (setNo) => sets.find((set) => set.setNo === setNo) ?? createPrescribedSet(sessionExercise, setNo),

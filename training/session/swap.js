@@ -3,7 +3,7 @@ import { applySessionEquipment } from '../planning/equipment';
 import { prescribeExercise } from '../planning/prescription';
 import { createAvailabilityCheck } from '../planning/selection';
 import { createSessionExercise } from './creation';
-import { hasDoneSet, listSets } from './sets';
+import { listSets } from './sets';
 
 /**
  * The eligible alternatives to `sessionExercise`, each prescribed for the sets that remain.
@@ -34,7 +34,8 @@ export const applySwap = (exercises, replaced, prescription, replacementId) => {
         ...createSessionExercise(prescription, { id: replacementId, sessionId: replaced.sessionId, order: 0 }),
         originalExerciseId: replaced.originalExerciseId ?? replaced.exerciseId,
     };
-    const kept = hasDoneSet(replaced) ? [{ ...replaced, isSwappedOut: true }] : [];
+    const doneSets = replaced.sets.filter((set) => set.done);
+    const kept = doneSets.length > 0 ? [{ ...replaced, sets: doneSets, isSwappedOut: true }] : [];
     return exercises
         .flatMap((exercise) => (exercise.id === replaced.id ? [...kept, replacement] : [exercise]))
         .map((exercise, order) => (exercise.order === order ? exercise : { ...exercise, order }));
