@@ -35,22 +35,21 @@ export const createAccessStore = ({ services: { billing, flags, clock } }) => {
 
     const getLevel = () => getAccessLevel(state.getState().entitlement, clock.now());
 
-    /** Publishes the level for the current time, and records a lapse. */
-    const checkLevel = async () => {
-        const { entitlement, level } = state.getState();
-        if (getLevel() !== level) await saveEntitlement(entitlement);
+    const recordLapse = async () => {
+        const { entitlement } = state.getState();
+        if (getLevel() === 'lapsed' && !entitlement.isLapseSeen) await saveEntitlement(entitlement);
     };
 
     const loadState = async () => {
-        state.setState({ entitlement: JSON.parse(await flags.getItem(ENTITLEMENT_KEY)) });
-        await checkLevel();
+        const entitlement = JSON.parse(await flags.getItem(ENTITLEMENT_KEY));
+        state.setState({ entitlement, level: getAccessLevel(entitlement, clock.now()) });
     };
 
     const saveStoreAnswer = (answer) => saveEntitlement(mergeStoreAnswer(state.getState().entitlement, answer));
 
     /** Asks the store in the background. Without an answer, the cached entitlement stands. */
     const refreshEntitlement = async () => {
-        await checkLevel();
+        await recordLapse();
         try {
             await saveStoreAnswer(await billing.getEntitlement());
         } catch (error) {
@@ -84,7 +83,7 @@ export const createAccessStore = ({ services: { billing, flags, clock } }) => {
         state,
         loadState,
         getLevel,
-        checkLevel,
+        recordLapse,
         refreshEntitlement,
         loadPlans,
         buyPlan,

@@ -11,7 +11,7 @@ export const startBackgroundTasks = ({ services, stores, onError }) => {
         task().catch((cause) => onError(new UserError(failureMessage, { cause })));
 
     const accessFailure = 'Your subscription status was not saved on this phone.';
-    const checkAccess = defineTask(stores.access.checkLevel, accessFailure);
+    const recordLapse = defineTask(stores.access.recordLapse, accessFailure);
     const refreshEntitlement = defineTask(stores.access.refreshEntitlement, accessFailure);
     const syncSteps = defineTask(stores.steps.syncSteps, 'Your synced steps were not saved. Oakrise will try again.');
     const refreshReminder = defineTask(stores.reminders.refreshReminder, 'Your reminder could not be updated.');
@@ -26,7 +26,7 @@ export const startBackgroundTasks = ({ services, stores, onError }) => {
 
     const intervalId = setInterval(() => {
         stores.day.refreshToday();
-        checkAccess();
+        recordLapse();
     }, CLOCK_POLL_MS);
 
     const unsubscribers = [

@@ -119,3 +119,9 @@ test('start-up does not wait for the store', async () => {
     const silentBilling = { getEntitlement: () => new Promise(() => {}) };
     expect((await openStores({ ...services, billing: silentBilling })).access.getLevel()).toBe('active');
 });
+
+test('start-up succeeds when no flag can be written', async () => {
+    const { services } = await openTestApp();
+    services.flags.setItem = () => Promise.reject(new Error('disk full'));
+    expect((await openStores(services)).access.state.getState().level).toBe('active');
+});
