@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { FlatList } from 'react-native-actions-sheet';
 import SearchField from '../../components/controls/SearchField';
 import EmptyState from '../../components/feedback/EmptyState';
+import ListSeparator from '../../components/layout/ListSeparator';
 import Sheet from '../../components/sheets/Sheet';
 import { SPACE } from '../../constants/theme';
 import { CATALOGUE } from '../../content/catalogue';
@@ -28,8 +29,10 @@ const LiftPickerSheet = ({ excludedIds = [], onSelect, onClose, ...sheetProps })
                 <ExerciseCard exercise={item} trailingIcon={null} onPress={() => selectLift(item)} />
             )}
             ListHeaderComponent={<SearchField label="Search lifts" query={query} onChange={setQuery} />}
+            ListHeaderComponentStyle={styles.header}
             ListEmptyComponent={<EmptyState icon="search" title="Nothing matches" message="Try a shorter word." />}
             keyboardShouldPersistTaps="handled"
+            ItemSeparatorComponent={ListSeparator}
             windowSize={5}
             style={styles.list}
             contentContainerStyle={styles.content}
@@ -40,7 +43,8 @@ const LiftPickerSheet = ({ excludedIds = [], onSelect, onClose, ...sheetProps })
 
 const styles = StyleSheet.create({
     list: { height: LIST_HEIGHT },
-    content: { gap: SPACE.s, paddingHorizontal: SPACE.l, paddingBottom: SPACE.m },
+    header: { paddingBottom: SPACE.m },
+    content: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.m },
 });
 
 export default LiftPickerSheet;

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { FlatList } from 'react-native-actions-sheet';
 import Text from '../../components/base/Text';
 import OptionCard from '../../components/controls/OptionCard';
+import ListSeparator from '../../components/layout/ListSeparator';
 import Sheet from '../../components/sheets/Sheet';
 import { SPACE } from '../../constants/theme';
 import { SCORE_LABELS } from '../../training/progress/lifts';
@@ -36,6 +37,8 @@ const LiftChoiceSheet = ({ overview: { lifts, hasEarlierRecords }, selectedKey, 
             data={lifts}
             renderItem={renderLift}
             ListFooterComponent={hasEarlierRecords ? earlierLiftsHint : null}
+            ListFooterComponentStyle={styles.footer}
+            ItemSeparatorComponent={ListSeparator}
             windowSize={5}
             contentContainerStyle={styles.content}
         />
@@ -43,6 +46,9 @@ const LiftChoiceSheet = ({ overview: { lifts, hasEarlierRecords }, selectedKey, 
     return <Sheet title="Choose a lift" list={list} onClose={onClose} />;
 };
 
-const styles = StyleSheet.create({ content: { gap: SPACE.s, paddingHorizontal: SPACE.l, paddingBottom: SPACE.m } });
+const styles = StyleSheet.create({
+    footer: { paddingTop: SPACE.m },
+    content: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.m },
+});
 
 export default LiftChoiceSheet;

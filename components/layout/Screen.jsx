@@ -5,7 +5,7 @@ import ScreenHeader from './ScreenHeader';
 import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 /** The props that every screen's scroll view or list takes. */
-export const useScrollProps = ({ hasTabBar, hasFooter }) => {
+export const useScrollProps = ({ hasTabBar, hasFooter, gap = SPACE.m }) => {
     const bottomClearance = useBottomClearance(hasTabBar);
     return {
         keyboardShouldPersistTaps: 'handled',
@@ -13,7 +13,7 @@ export const useScrollProps = ({ hasTabBar, hasFooter }) => {
         tabIndex: 0,
         contentContainerStyle: {
             flexGrow: 1,
-            gap: SPACE.m,
+            gap,
             paddingHorizontal: SPACE.l,
             paddingTop: SPACE.m,
             paddingBottom: hasFooter ? SPACE.m : bottomClearance,
