@@ -13,9 +13,10 @@ export const formatCount = (count, singular, plural = `${singular}s`) =>
 export const formatList = (items) =>
     items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : (items[0] ?? '');
 
+export const padTwoDigits = (value) => String(value).padStart(2, '0');
+
 /** "1:08", or "1:02:08" from one hour. */
 export const formatDuration = (totalSeconds) => {
-    const padTwoDigits = (value) => String(value).padStart(2, '0');
     const hours = Math.floor(totalSeconds / 3600);
     const minutes = Math.floor(totalSeconds / 60) % 60;
     const seconds = padTwoDigits(totalSeconds % 60);

@@ -1,5 +1,6 @@
 import { isExists } from 'date-fns/isExists';
 import { UserError } from '../../../utils/UserError';
+import { padTwoDigits } from '../../../utils/text';
 import { memoize } from '../../memoize';
 import { quoteText } from '../../quoteText';
 import { normalizeText } from '../text';
@@ -24,8 +25,6 @@ const DATE_TIME_PATTERN =
     /^(.*?[^\d.:/+-])(\d{1,2})(?:[:.]| h )(\d\d)(?:[:.](\d\d)(?:\.\d+)?)?(?: ?([ap])\.? ?m\.?)?(?: ?(?:z|utc|[+-]\d\d:?\d\d))?$/;
 // Chinese, Japanese and Korean write the half of the day before the time.
 const MERIDIEM_PREFIX_PATTERNS = { a: /上午|凌晨|午前|오전|\bam $/, p: /下午|晚上|午後|오후|\bpm $/ };
-
-const padTwoDigits = (value) => String(value).padStart(2, '0');
 
 const buildTime = (hourText, minute, second, meridiem) => {
     const clockHour = Number(hourText);
